@@ -1,0 +1,103 @@
+import type { Task } from '../../domain/task';
+import type { DayString, Timestamp } from '../../domain/time';
+import { toDayString } from '../days';
+import { STEP_GROUP_PREFIX } from '../records/fieldGroups';
+import { shiftReminder } from '../tasks/rescheduleTask';
+import { createTombstone } from '../tasks/tombstones';
+import { nextDueDate } from './nextDueDate';
+
+type FindTask = (id: string) => Task | undefined;
+
+function getSeriesId(task: Task): string {
+  return task.seriesId ?? task.id;
+}
+
+/** Deterministic, so two devices that complete the same occurrence create one successor. */
+function getSuccessorId(task: Task): string {
+  return `${getSeriesId(task)}_${task.seriesIndex + 1}`;
+}
+
+function omitRemovedStepStamps(task: Task): Task['stamps'] {
+  const stepGroups = new Set(task.steps.map((step) => STEP_GROUP_PREFIX + step.id));
+  return Object.fromEntries(
+    Object.entries(task.stamps).filter(
+      ([group]) => !group.startsWith(STEP_GROUP_PREFIX) || stepGroups.has(group),
+    ),
+  );
+}
+
+/**
+ * The next occurrence of `task`, or null if it does not repeat. The successor inherits the stamps,
+ * so that when two devices each create it, the one with the newer edit of a group wins the merge.
+ */
+function createSuccessor(task: Task, completedOn: DayString, now: Timestamp): Task | null {
+  if (task.repeat === null) return null;
+
+  const dueDate = task.dueDate ?? completedOn;
+  const successorDueDate = nextDueDate(task.repeat, dueDate, completedOn);
+  return {
+    ...task,
+    id: getSuccessorId(task),
+    seriesId: getSeriesId(task),
+    seriesIndex: task.seriesIndex + 1,
+    createdAt: now,
+    stamps: omitRemovedStepStamps(task),
+    dueDate: successorDueDate,
+    reminderAt: shiftReminder(task.reminderAt, dueDate, successorDueDate),
+    movedFrom: null,
+    movedAt: null,
+    moveCount: 0,
+    movePromptAnswered: false,
+    steps: task.steps.map((step) => ({ ...step, done: false })),
+  };
+}
+
+/**
+ * The records that completing `task` changes. The successor comes first, so that a kill between
+ * the two writes leaves a hidden successor instead of ending the series.
+ */
+export function completeOccurrence(
+  task: Task,
+  findTask: FindTask,
+  completedAt: Timestamp,
+  now: Timestamp,
+): Task[] {
+  const completedTask = { ...task, completedAt };
+  const successor = createSuccessor(task, toDayString(completedAt), now);
+  if (!successor) return [completedTask];
+
+  // A successor already exists if `task` was completed and reopened. Its edits are kept.
+  const existing = findTask(successor.id);
+  const hasEditedSuccessor =
+    existing && !existing.purged && existing.updatedAt > existing.createdAt;
+  return hasEditedSuccessor ? [completedTask] : [successor, completedTask];
+}
+
+/** Keeps only the lowest `seriesIndex` of each series. Later open occurrences stay hidden. */
+export function keepFirstOccurrences(openTasks: readonly Task[]): Task[] {
+  const lowestIndexes = new Map<string, number>();
+  for (const { seriesId, seriesIndex } of openTasks) {
+    if (seriesId === null) continue;
+    lowestIndexes.set(seriesId, Math.min(seriesIndex, lowestIndexes.get(seriesId) ?? Infinity));
+  }
+  for (const { id } of openTasks) {
+    if (lowestIndexes.has(id)) lowestIndexes.set(id, 0);
+  }
+  return openTasks.filter(
+    (task) => task.seriesId === null || task.seriesIndex === lowestIndexes.get(task.seriesId),
+  );
+}
+
+/**
+ * Tombstones for the open occurrences hidden behind `task`. Save them when `task` is deleted or
+ * stops repeating; otherwise the next hidden occurrence would appear in its position.
+ */
+export function discardHiddenSuccessors(task: Task, findTask: FindTask, now: Timestamp): Task[] {
+  const tombstones: Task[] = [];
+  let successor = findTask(getSuccessorId(task));
+  while (successor?.status === 'open') {
+    tombstones.push(createTombstone(successor, now));
+    successor = findTask(getSuccessorId(successor));
+  }
+  return tombstones;
+}

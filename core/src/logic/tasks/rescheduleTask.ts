@@ -1,0 +1,40 @@
+import type { Task } from '../../domain/task';
+import type { DayString, Timestamp, WallClockString } from '../../domain/time';
+import { countDaysBetween, joinWallClock, shiftDay, splitWallClock } from '../days';
+
+export type Schedule = Pick<Task, 'dueDate' | 'dueTime' | 'reminderAt' | 'repeat'>;
+
+/** Keeps the reminder's wall-clock time and its distance in days from the due date. */
+export function shiftReminder(
+  reminderAt: WallClockString | null,
+  fromDay: DayString,
+  toDay: DayString,
+): WallClockString | null {
+  if (reminderAt === null) return null;
+  const { day, time } = splitWallClock(reminderAt);
+  return joinWallClock(shiftDay(day, countDaysBetween(fromDay, toDay)), time);
+}
+
+/** A time and a repeat need a day, so clearing `dueDate` clears them, and the reminder with them. */
+export function changeDueDate(schedule: Schedule, dueDate: DayString | null): Schedule {
+  const { dueTime, reminderAt, repeat } = schedule;
+  if (schedule.dueDate === null) return { dueDate, dueTime, reminderAt, repeat };
+  if (dueDate === null) return { dueDate, dueTime: null, reminderAt: null, repeat: null };
+  return {
+    dueDate,
+    dueTime,
+    reminderAt: shiftReminder(reminderAt, schedule.dueDate, dueDate),
+    repeat,
+  };
+}
+
+/** Applies `changes` and, if the task left a day, records that day and `now` for reviews. */
+export function applyTaskChanges(task: Task, changes: Partial<Task>, now: Timestamp): Task {
+  const edited = { ...task, ...changes };
+  if (task.dueDate === null || edited.dueDate === task.dueDate) return edited;
+  return { ...edited, movedFrom: task.dueDate, movedAt: now, moveCount: task.moveCount + 1 };
+}
+
+export function rescheduleTask(task: Task, dueDate: DayString | null, now: Timestamp): Task {
+  return applyTaskChanges(task, changeDueDate(task, dueDate), now);
+}

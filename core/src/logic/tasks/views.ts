@@ -1,0 +1,81 @@
+import type { Task } from '../../domain/task';
+import type { TaskList } from '../../domain/taskList';
+import type { DayString } from '../../domain/time';
+import { getDayBounds, getLastWeekDay } from '../days';
+import { compareByOrder } from '../ordering';
+import { keepFirstOccurrences } from '../repeats/series';
+
+type ListsById = ReadonlyMap<string, TaskList>;
+
+/** The open tasks that screens may show, in display order. Every other open view filters this. */
+export function listOpenTasks(tasks: Iterable<Task>): Task[] {
+  const openTasks = [...tasks].filter((task) => task.status === 'open');
+  return keepFirstOccurrences(openTasks).sort(compareByOrder);
+}
+
+export function isOverdue(task: Task, today: DayString): boolean {
+  return task.status === 'open' && task.dueDate !== null && task.dueDate < today;
+}
+
+/** The tasks of one Week column. Today also holds the overdue tasks. */
+export function listTasksForDay(
+  openTasks: readonly Task[],
+  day: DayString,
+  today: DayString,
+): Task[] {
+  return openTasks.filter(
+    (task) => task.dueDate === day || (day === today && isOverdue(task, today)),
+  );
+}
+
+/** The list of `task`, unless it has none or the list is deleted. */
+export function findTaskList(task: Pick<Task, 'listId'>, lists: ListsById): TaskList | undefined {
+  const list = task.listId === null ? undefined : lists.get(task.listId);
+  return list?.deleted ? undefined : list;
+}
+
+/** The tasks of a deleted list are in the Inbox even when dated, until the user refiles them. */
+export function isInInbox(task: Task, lists: ListsById): boolean {
+  return task.listId === null ? task.dueDate === null : findTaskList(task, lists) === undefined;
+}
+
+export function listLaterTasks(openTasks: readonly Task[], today: DayString): Task[] {
+  const lastWeekDay = getLastWeekDay(today);
+  return openTasks
+    .filter((task) => task.dueDate !== null && task.dueDate > lastWeekDay)
+    .sort(compareByDueDate);
+}
+
+/** Earliest first, undated last. */
+export function compareByDueDate(first: Task, second: Task): number {
+  if (first.dueDate === second.dueDate) return 0;
+  if (first.dueDate === null) return 1;
+  return second.dueDate === null || first.dueDate < second.dueDate ? -1 : 1;
+}
+
+/** Most recently completed first. */
+export function listDoneTasks(tasks: Iterable<Task>): Task[] {
+  return [...tasks]
+    .filter((task) => task.status === 'done')
+    .sort((first, second) => (second.completedAt ?? 0) - (first.completedAt ?? 0));
+}
+
+export function listTasksDoneOn(tasks: Iterable<Task>, day: DayString): Task[] {
+  const { start, end } = getDayBounds(day);
+  return listDoneTasks(
+    [...tasks].filter(
+      ({ completedAt }) => completedAt !== null && completedAt >= start && completedAt < end,
+    ),
+  );
+}
+
+/** Restorable tasks, most recently deleted first. */
+export function listDeletedTasks(tasks: Iterable<Task>): Task[] {
+  return [...tasks]
+    .filter((task) => task.status === 'deleted' && !task.purged)
+    .sort((first, second) => (second.deletedAt ?? 0) - (first.deletedAt ?? 0));
+}
+
+export function listActiveLists(lists: ListsById): TaskList[] {
+  return [...lists.values()].filter((list) => !list.deleted).sort(compareByOrder);
+}

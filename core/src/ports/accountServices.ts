@@ -1,0 +1,2 @@
+// TODO: scaffold, replaced by the feature's implementation.
+export type AccountServices = object;

@@ -1,0 +1,6 @@
+// TODO: scaffold, replaced by the feature's implementation.
+import type { TransferServices } from '@dayfern/core/ports/transferServices';
+
+export function createBrowserTransferServices(): TransferServices {
+  return {};
+}

@@ -1,0 +1,7 @@
+// TODO: scaffold, replaced by the feature's implementation.
+import type { ServerServices } from '@dayfern/functions/src/serverServices';
+import { createServerServices } from '@dayfern/functions/src/adapters/firebaseAdmin';
+
+export function createDevCompanionServices(): ServerServices {
+  return createServerServices();
+}

@@ -1,0 +1,18 @@
+import { execa, type ResultPromise } from 'execa';
+import { OFFLINE_ENVIRONMENT } from './offlineEnvironment';
+
+export function runExpo(projectDirectory: string, expoArguments: string[]): ResultPromise {
+  return execa('expo', expoArguments, {
+    cwd: projectDirectory,
+    env: OFFLINE_ENVIRONMENT,
+    preferLocal: true,
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+}
+
+export async function exportWebBuild(
+  projectDirectory: string,
+  outputDirectory: string,
+): Promise<void> {
+  await runExpo(projectDirectory, ['export', '--platform', 'web', '--output-dir', outputDirectory]);
+}

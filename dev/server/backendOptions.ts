@@ -1,0 +1,15 @@
+import type { Router } from 'express';
+import type { Ports } from '../addresses';
+
+export type BackendOptions = {
+  ports: Ports;
+  /** Holds the generated configuration, the logs and everything that the stand-ins store. */
+  dataDirectory: string;
+  /** Import emulator data on start and export it on stop. */
+  persistsData: boolean;
+};
+
+export type StopService = () => Promise<void>;
+
+/** A stand-in that runs beside the emulators and adds routes to the tools server. */
+export type ToolService = { router: Router; stop?: StopService };

@@ -1,0 +1,88 @@
+import { execa } from 'execa';
+import { createWriteStream, existsSync } from 'node:fs';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { PROJECT_ID } from '../addresses';
+import { OFFLINE_ENVIRONMENT } from '../scripts/offlineEnvironment';
+import { requireEmulatorPrerequisites } from '../scripts/prerequisites';
+import type { BackendOptions, StopService } from './backendOptions';
+import {
+  CLI_CONFIG_DIRECTORY,
+  watchFunctionsBundle,
+  writeEmulatorProject,
+} from './emulatorProject';
+
+const EXPORT_DIRECTORY = 'emulator-export';
+const READY_LINE = 'All emulators ready';
+/** The CLI's own errors, and what a function writes to its console. */
+const FORWARDED_LINE = /^(Error:|⬢ +functions|> (?!.*"severity":"DEBUG"))/;
+
+export type Emulators = { ready: Promise<void>; stop: StopService };
+
+function listPersistenceArguments({ dataDirectory, persistsData }: BackendOptions): string[] {
+  if (!persistsData) return [];
+  const hasExport = existsSync(path.join(dataDirectory, EXPORT_DIRECTORY));
+  return [
+    '--export-on-exit',
+    EXPORT_DIRECTORY,
+    ...(hasExport ? ['--import', EXPORT_DIRECTORY] : []),
+  ];
+}
+
+/** Resolves once the process is spawned. Await `ready` before sending it requests. */
+export async function startEmulators(options: BackendOptions): Promise<Emulators> {
+  const { dataDirectory, ports } = options;
+  requireEmulatorPrerequisites();
+  await writeEmulatorProject(options);
+  const stopBundler = await watchFunctionsBundle(options);
+
+  const subprocess = execa(
+    'firebase',
+    [
+      'emulators:start',
+      '--only',
+      'auth,firestore,functions',
+      '--project',
+      PROJECT_ID,
+      ...listPersistenceArguments(options),
+    ],
+    {
+      cwd: dataDirectory,
+      env: {
+        ...OFFLINE_ENVIRONMENT,
+        XDG_CONFIG_HOME: path.join(dataDirectory, CLI_CONFIG_DIRECTORY),
+        FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        DAYFERN_PORT: String(ports.app),
+        DAYFERN_DATA_DIRECTORY: dataDirectory,
+      },
+      // In its own process group it gets exactly one SIGINT. A second one would skip the export.
+      detached: true,
+      stdin: 'ignore',
+      all: true,
+      buffer: false,
+      reject: false,
+    },
+  );
+
+  const logPath = path.join(dataDirectory, 'emulators.log');
+  subprocess.all.pipe(createWriteStream(logPath));
+
+  const ready = new Promise<void>((resolve, reject) => {
+    createInterface(subprocess.all).on('line', (line) => {
+      if (line.includes(READY_LINE)) resolve();
+      if (FORWARDED_LINE.test(line)) console.log(`[emulators] ${line}`);
+    });
+    void subprocess.then(() =>
+      reject(new Error(`The emulators exited during start-up; see ${logPath}`)),
+    );
+  });
+
+  return {
+    ready,
+    async stop() {
+      subprocess.kill('SIGINT');
+      await subprocess;
+      await stopBundler();
+    },
+  };
+}

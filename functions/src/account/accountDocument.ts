@@ -1,0 +1,40 @@
+import { GUEST_ACCOUNT_STATUS, type AccountStatus } from '@dayfern/core/domain/account';
+import { CallError } from '@dayfern/core/ports/callable';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+
+/** `users/{uid}`. Only the server writes it. Update it, never set it: it must not outlive deletion. */
+export function getAccountReference(firestore: Firestore, uid: string): DocumentReference {
+  return firestore.collection('users').doc(uid);
+}
+
+/** Marks a deleted uid. Tokens outlive accounts, and must not be able to re-create one. */
+export function getDeletionMarkerReference(firestore: Firestore, uid: string): DocumentReference {
+  return firestore.collection('deletedAccounts').doc(uid);
+}
+
+/** Drops the fields of the account document that stay on the server. */
+export function toAccountStatus(accountData: Partial<AccountStatus> | undefined): AccountStatus {
+  const { email, plusActive, plusExpiresAt, aiUsage } = { ...GUEST_ACCOUNT_STATUS, ...accountData };
+  return { email, plusActive, plusExpiresAt, aiUsage };
+}
+
+/** Creates the account document on a guest's first call. */
+export async function readOrCreateAccount(
+  firestore: Firestore,
+  uid: string,
+): Promise<AccountStatus> {
+  const reference = getAccountReference(firestore, uid);
+  const snapshot = await reference.get();
+  if (snapshot.exists) return toAccountStatus(snapshot.data());
+
+  return firestore.runTransaction(async (transaction) => {
+    const [account, deletionMarker] = await transaction.getAll(
+      reference,
+      getDeletionMarkerReference(firestore, uid),
+    );
+    if (deletionMarker?.exists)
+      throw new CallError('accountDeleted', 'The account of this token is deleted');
+    if (!account?.exists) transaction.create(reference, GUEST_ACCOUNT_STATUS);
+    return toAccountStatus(account?.data());
+  });
+}

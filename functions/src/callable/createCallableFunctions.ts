@@ -1,0 +1,78 @@
+import { memoizeLatest } from '@dayfern/core/logic/memoize';
+import { CallError } from '@dayfern/core/ports/callable';
+import {
+  HttpsError,
+  onCall,
+  type CallableRequest,
+  type FunctionsErrorCode,
+  type HttpsFunction,
+} from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+import type { ServerServices } from '../serverServices';
+import { runHandler, type Handler, type IncomingCall } from './runHandler';
+
+// Well above the model timeout: a function killed at this limit cannot refund the use.
+const FUNCTION_TIMEOUT_SECONDS = 120;
+
+const STATUS_BY_ERROR_CODE: Record<string, FunctionsErrorCode> = {
+  unauthenticated: 'unauthenticated',
+  accountDeleted: 'permission-denied',
+  invalidRequest: 'invalid-argument',
+  requestTooLarge: 'invalid-argument',
+  rateLimited: 'resource-exhausted',
+  dailyLimitReached: 'resource-exhausted',
+  plusRequired: 'permission-denied',
+  internal: 'internal',
+};
+
+function toIncomingCall({ auth, data, rawRequest }: CallableRequest): IncomingCall {
+  // Google's front end appends the caller's address. Earlier entries come from the caller.
+  const forwardedAddress = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
+  return {
+    uid: auth?.uid,
+    ipAddress: forwardedAddress ?? rawRequest.ip ?? 'unknown',
+    data,
+    byteCount: rawRequest.rawBody.length,
+  };
+}
+
+/** An error message can quote user text, so only the error's name and stack frames are logged. */
+function logUnexpectedError(functionName: string, error: unknown): void {
+  const { name, stack = '' } = error instanceof Error ? error : new Error();
+  const stackFrames = stack.split('\n').filter((line) => line.startsWith('    at '));
+  logger.error(`${functionName} failed with ${name}`, { stackFrames });
+}
+
+function toHttpsError(functionName: string, error: unknown): HttpsError {
+  if (!(error instanceof CallError)) {
+    logUnexpectedError(functionName, error);
+    return new HttpsError('internal', `${functionName} failed`, { code: 'internal' });
+  }
+  if (error.code === 'notConfigured') logger.error(error.message);
+  return new HttpsError(STATUS_BY_ERROR_CODE[error.code] ?? 'failed-precondition', error.message, {
+    ...error.details,
+    code: error.code,
+  });
+}
+
+/** Function name to function. `createServices` runs on the first call, not during deployment. */
+export function createCallableFunctions<Services extends ServerServices>(
+  handlers: readonly Handler<Services>[],
+  createServices: () => Services,
+): Record<string, HttpsFunction> {
+  const getServices = memoizeLatest(createServices);
+
+  function createFunction(handler: Handler<Services>): HttpsFunction {
+    return onCall({ timeoutSeconds: FUNCTION_TIMEOUT_SECONDS }, async (request) => {
+      try {
+        return await runHandler(handler, getServices(), toIncomingCall(request));
+      } catch (error) {
+        throw toHttpsError(handler.callable.name, error);
+      }
+    });
+  }
+
+  return Object.fromEntries(
+    handlers.map((handler) => [handler.callable.name, createFunction(handler)]),
+  );
+}

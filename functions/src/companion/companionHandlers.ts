@@ -1,0 +1,5 @@
+// TODO: scaffold, replaced by the feature's implementation.
+import type { Handler } from '../callable/runHandler';
+import type { ServerServices } from '../serverServices';
+
+export const companionHandlers: Handler<ServerServices>[] = [];

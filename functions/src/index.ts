@@ -1,0 +1,9 @@
+import { accountHandlers } from './account/accountHandlers';
+import { createAccountServices } from './adapters/createAccountServices';
+import { createCompanionServices } from './adapters/createCompanionServices';
+import { createCallableFunctions } from './callable/createCallableFunctions';
+import { companionHandlers } from './companion/companionHandlers';
+
+export { ping } from './callable/ping';
+export const companion = createCallableFunctions(companionHandlers, createCompanionServices);
+export const account = createCallableFunctions(accountHandlers, createAccountServices);

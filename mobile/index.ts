@@ -1,0 +1,16 @@
+import { memoizeAsync } from '@dayfern/core/logic/memoize';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { createPhoneServices } from './src/adapters/createPhoneServices';
+import { App } from './src/app/App';
+import { createRuntime } from './src/store/runtime';
+
+const loadServer = memoizeAsync(async () => {
+  const { connectToFirebase } = await import('./src/adapters/firebase/connectToFirebase');
+  return connectToFirebase();
+});
+
+const runtime = createRuntime(createPhoneServices(loadServer));
+void runtime.records.load();
+
+registerRootComponent(() => createElement(App, { runtime }));

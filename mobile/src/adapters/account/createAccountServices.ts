@@ -1,0 +1,6 @@
+// TODO: scaffold, replaced by the feature's implementation.
+import type { AccountServices } from '@dayfern/core/ports/accountServices';
+
+export function createAccountServices(): AccountServices {
+  return {};
+}

@@ -1,0 +1,6 @@
+// TODO: scaffold, replaced by the feature's implementation.
+import type { SystemServices } from '@dayfern/core/ports/systemServices';
+
+export function createSystemServices(): SystemServices {
+  return {};
+}

@@ -1,0 +1,31 @@
+import type { CompanionSettings } from '@dayfern/core/domain/settings';
+import type { DayString } from '@dayfern/core/domain/time';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { getDateFormatter, type DateFormatter } from '../strings/dates';
+import type { ClockState } from './clock';
+import type { RecordState } from './records/recordState';
+import { selectSettings } from './records/selectors';
+import { useRuntime } from './runtime';
+
+/** Re-renders only when the selected value changes under a shallow comparison. */
+export function useRecords<Selected>(select: (state: RecordState) => Selected): Selected {
+  return useStore(useRuntime().records.state, useShallow(select));
+}
+
+export function useSettings(): CompanionSettings {
+  return useRecords(selectSettings);
+}
+
+export function useClock<Selected>(select: (state: ClockState) => Selected): Selected {
+  return useStore(useRuntime().clock.state, useShallow(select));
+}
+
+export function useToday(): DayString {
+  return useClock((clock) => clock.today);
+}
+
+export function useDateFormatter(): DateFormatter {
+  const { device } = useRuntime().services;
+  return getDateFormatter(device.getLocale(), device.getUses24HourClock(), useToday());
+}

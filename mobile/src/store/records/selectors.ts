@@ -1,0 +1,41 @@
+import {
+  DEFAULT_SETTINGS,
+  SETTINGS_ID,
+  type CompanionSettings,
+} from '@dayfern/core/domain/settings';
+import type { Task } from '@dayfern/core/domain/task';
+import type { TaskList } from '@dayfern/core/domain/taskList';
+import type { DayString } from '@dayfern/core/domain/time';
+import { memoizeLatest } from '@dayfern/core/logic/memoize';
+import { listActiveLists, listOpenTasks, listTasksForDay } from '@dayfern/core/logic/tasks/views';
+import type { RecordState } from './recordState';
+
+const getOpenTasks = memoizeLatest((tasks: RecordState['tasks']) => listOpenTasks(tasks.values()));
+const getTasksForDay = memoizeLatest(listTasksForDay);
+const getActiveLists = memoizeLatest(listActiveLists);
+
+export function selectTask(state: RecordState, id: string): Task | undefined {
+  return state.tasks.get(id) ?? state.historyTasks.get(id);
+}
+
+/** Active tasks and whatever history is loaded, in any status, tombstones included. */
+export function selectAllTasks(state: RecordState): Task[] {
+  return [...state.tasks.values(), ...state.historyTasks.values()];
+}
+
+/** Every visible open task, in display order. */
+export function selectOpenTasks(state: RecordState): readonly Task[] {
+  return getOpenTasks(state.tasks);
+}
+
+export function selectTodayTasks(state: RecordState, today: DayString): readonly Task[] {
+  return getTasksForDay(selectOpenTasks(state), today, today);
+}
+
+export function selectLists(state: RecordState): readonly TaskList[] {
+  return getActiveLists(state.lists);
+}
+
+export function selectSettings(state: RecordState): CompanionSettings {
+  return state.settings.get(SETTINGS_ID) ?? DEFAULT_SETTINGS;
+}

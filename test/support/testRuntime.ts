@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { createRuntime } from '@dayfern/mobile/src/store/runtime';
+
+/** Thursday 2027-01-07 09:00 in the zone of the test process. */
+export const TEST_NOW = new Date(2027, 0, 7, 9).getTime();
+
+export function createMemoryStorage(values = new Map()) {
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
+    getAllKeys: async () => [...values.keys()],
+    setItem: async (key, value) => void values.set(key, value),
+    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+  };
+}
+
+/** Assign `now` to move its clock, and call `resume()` to bring the app to the foreground. */
+export function createTestDevice() {
+  const resumeListeners = new Set();
+  const device = {
+    now: TEST_NOW,
+    resume: () => resumeListeners.forEach((listener) => listener()),
+    getNow: () => device.now,
+    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getLocale: () => 'en-US',
+    getUses24HourClock: () => null,
+    createUuid: () => randomUUID(),
+    subscribeToResume(listener) {
+      resumeListeners.add(listener);
+      return () => resumeListeners.delete(listener);
+    },
+    playLightHaptic() {},
+    openSystemSettings() {},
+  };
+  return device;
+}
+
+/** A loaded runtime. To simulate a restart, pass the `services` of an earlier one. */
+export async function createTestRuntime(services = {}) {
+  const runtime = createRuntime({
+    storage: createMemoryStorage(),
+    device: createTestDevice(),
+    ...services,
+  });
+  await runtime.records.load();
+  return runtime;
+}
