@@ -5,12 +5,15 @@ import { lazy, Suspense } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { createBrowserServices } from './createBrowserServices';
 import { findPanelContainer, MIN_WORKBENCH_WIDTH, Workbench } from './panel/Workbench';
+import './phoneParity.css';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 const SidePanel = lazy(async () => ({ default: (await import('./panel/SidePanel')).SidePanel }));
 
 function registerApp(): void {
   // A phone detaches inactive tabs by default. A browser needs this to do the same.
   enableScreens();
+  suppressClickAfterDrag();
 
   const runtime = createRuntime(createBrowserServices());
   void runtime.records.load();

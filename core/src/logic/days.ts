@@ -2,7 +2,13 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import type { DayString, Timestamp, TimeString, WallClockString } from '../domain/time';
+import {
+  MINUTE_MS,
+  type DayString,
+  type Timestamp,
+  type TimeString,
+  type WallClockString,
+} from '../domain/time';
 
 const WEEK_LENGTH = 7;
 
@@ -50,4 +56,17 @@ export function listWeekDays(today: DayString): DayString[] {
 
 export function getLastWeekDay(today: DayString): DayString {
   return shiftDay(today, WEEK_LENGTH - 1);
+}
+
+// Wall-clock arithmetic is done in UTC, which has no daylight saving transitions.
+function parseAsUtc(wallClock: WallClockString): Timestamp {
+  return Date.parse(`${wallClock}:00Z`);
+}
+
+export function shiftWallClock(wallClock: WallClockString, minuteCount: number): WallClockString {
+  return new Date(parseAsUtc(wallClock) + minuteCount * MINUTE_MS).toISOString().slice(0, 16);
+}
+
+export function countMinutesBetween(from: WallClockString, to: WallClockString): number {
+  return (parseAsUtc(to) - parseAsUtc(from)) / MINUTE_MS;
 }

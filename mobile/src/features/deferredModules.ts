@@ -22,3 +22,4 @@ export { SettingsScreen } from './settings/SettingsScreen';
 export { startBackgroundWorkers } from './startBackgroundWorkers';
 export { SyncNotice } from './sync/SyncNotice';
 export { WeekScreen } from './week/WeekScreen';
+export { openTaskDetail } from './taskDetail/openTaskDetail';

@@ -2,8 +2,9 @@ import type { CompanionSettings } from '@dayfern/core/domain/settings';
 import type { DayString } from '@dayfern/core/domain/time';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { getDateFormatter, type DateFormatter } from '../strings/dates';
+import type { DateFormatter } from '../strings/dates';
 import type { ClockState } from './clock';
+import { getRuntimeDateFormatter } from './dateFormatter';
 import type { RecordState } from './records/recordState';
 import { selectSettings } from './records/selectors';
 import { useRuntime } from './runtime';
@@ -26,6 +27,6 @@ export function useToday(): DayString {
 }
 
 export function useDateFormatter(): DateFormatter {
-  const { device } = useRuntime().services;
-  return getDateFormatter(device.getLocale(), device.getUses24HourClock(), useToday());
+  const runtime = useRuntime();
+  return useStore(runtime.clock.state, () => getRuntimeDateFormatter(runtime));
 }

@@ -69,8 +69,9 @@ function RowContent({ label, icon, leading, value, hint, warning }: RowContentPr
 
 export function FormRow({
   onPress,
+  hasChevron = true,
   ...content
-}: RowContentProps & { onPress?: () => void }): ReactNode {
+}: RowContentProps & { onPress?: () => void; hasChevron?: boolean }): ReactNode {
   const styles = useStyles();
   if (!onPress)
     return (
@@ -81,7 +82,7 @@ export function FormRow({
   return (
     <Touchable label={getAccessibleName(content)} onPress={() => onPress()} style={styles.row}>
       <RowContent {...content} />
-      <Icon icon={ChevronRight} />
+      {hasChevron && <Icon icon={ChevronRight} />}
     </Touchable>
   );
 }

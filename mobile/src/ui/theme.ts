@@ -22,6 +22,7 @@ export const sizes = {
   control: 50,
   illustration: 72,
   multilineField: 96,
+  weekColumn: 168,
   maxContentWidth: 680,
 };
 

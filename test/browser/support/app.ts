@@ -58,3 +58,25 @@ export async function expectTaskTitles(app, expectedTitles) {
     app.getByRole('checkbox').evaluateAll((rings) => rings.map((ring) => ring.ariaLabel));
   await expect.poll(readTitles).toEqual(expectedTitles);
 }
+
+export async function createList(app, name) {
+  await openTab(app, 'Lists');
+  await getButton(app, 'New list').click();
+  await app.getByRole('textbox', { name: 'Name' }).fill(name);
+  await saveSheet(app);
+}
+
+export async function saveSheet(app) {
+  await getButton(app, 'Save').click();
+  await expect(getSheet(app)).toBeHidden();
+}
+
+export async function chooseRadio(app, label) {
+  await app.getByRole('radio', { name: new RegExp(`^${label}(,|$)`) }).click();
+}
+
+/** Completes the browser's date or time picker with `YYYY-MM-DD` or `HH:mm`. */
+export async function fillPicker(app, value) {
+  await app.locator('input[type=date], input[type=time]').fill(value);
+  await getButton(getSheet(app), 'Done').click();
+}

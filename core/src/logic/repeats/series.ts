@@ -26,29 +26,45 @@ function omitRemovedStepStamps(task: Task): Task['stamps'] {
   );
 }
 
-/**
- * The next occurrence of `task`, or null if it does not repeat. The successor inherits the stamps,
- * so that when two devices each create it, the one with the newer edit of a group wins the merge.
- */
-function createSuccessor(task: Task, completedOn: DayString, now: Timestamp): Task | null {
-  if (task.repeat === null) return null;
+/** Moves `task` to its next occurrence, with its reminder and with its steps unticked. */
+function advanceOccurrence(task: Task, today: DayString): Task {
+  if (task.repeat === null) return task;
 
-  const dueDate = task.dueDate ?? completedOn;
-  const successorDueDate = nextDueDate(task.repeat, dueDate, completedOn);
+  const previousDueDate = task.dueDate ?? today;
+  const dueDate = nextDueDate(task.repeat, previousDueDate, today);
   return {
     ...task,
-    id: getSuccessorId(task),
-    seriesId: getSeriesId(task),
-    seriesIndex: task.seriesIndex + 1,
-    createdAt: now,
-    stamps: omitRemovedStepStamps(task),
-    dueDate: successorDueDate,
-    reminderAt: shiftReminder(task.reminderAt, dueDate, successorDueDate),
+    dueDate,
+    reminderAt: shiftReminder(task.reminderAt, previousDueDate, dueDate),
     movedFrom: null,
     movedAt: null,
     moveCount: 0,
     movePromptAnswered: false,
     steps: task.steps.map((step) => ({ ...step, done: false })),
+  };
+}
+
+/** Counts from the due date when that is ahead, so a skip always moves the task later. */
+export function skipOccurrence(task: Task, today: DayString): Task {
+  return advanceOccurrence(
+    task,
+    task.dueDate !== null && task.dueDate > today ? task.dueDate : today,
+  );
+}
+
+/**
+ * The successor inherits the stamps, so that when two devices each create it, the one with the
+ * newer edit of a group wins the merge.
+ */
+function createSuccessor(task: Task, completedOn: DayString, now: Timestamp): Task {
+  return {
+    ...advanceOccurrence(task, completedOn),
+    id: getSuccessorId(task),
+    seriesId: getSeriesId(task),
+    seriesIndex: task.seriesIndex + 1,
+    createdAt: now,
+    updatedAt: now,
+    stamps: omitRemovedStepStamps(task),
   };
 }
 
@@ -63,9 +79,9 @@ export function completeOccurrence(
   now: Timestamp,
 ): Task[] {
   const completedTask = { ...task, completedAt };
-  const successor = createSuccessor(task, toDayString(completedAt), now);
-  if (!successor) return [completedTask];
+  if (task.repeat === null) return [completedTask];
 
+  const successor = createSuccessor(task, toDayString(completedAt), now);
   // A successor already exists if `task` was completed and reopened. Its edits are kept.
   const existing = findTask(successor.id);
   const hasEditedSuccessor =

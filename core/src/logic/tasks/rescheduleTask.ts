@@ -1,6 +1,13 @@
 import type { Task } from '../../domain/task';
-import type { DayString, Timestamp, WallClockString } from '../../domain/time';
-import { countDaysBetween, joinWallClock, shiftDay, splitWallClock } from '../days';
+import type { DayString, Timestamp, TimeString, WallClockString } from '../../domain/time';
+import {
+  countDaysBetween,
+  countMinutesBetween,
+  joinWallClock,
+  shiftDay,
+  shiftWallClock,
+  splitWallClock,
+} from '../days';
 
 export type Schedule = Pick<Task, 'dueDate' | 'dueTime' | 'reminderAt' | 'repeat'>;
 
@@ -25,6 +32,30 @@ export function changeDueDate(schedule: Schedule, dueDate: DayString | null): Sc
     dueTime,
     reminderAt: shiftReminder(reminderAt, schedule.dueDate, dueDate),
     repeat,
+  };
+}
+
+/** A time needs a day, so an undated task becomes due `today`. The reminder keeps its lead time. */
+export function changeDueTime(
+  schedule: Schedule,
+  dueTime: TimeString | null,
+  today: DayString,
+): Schedule {
+  if (dueTime === null) return { ...schedule, dueTime };
+
+  const dueDate = schedule.dueDate ?? today;
+  if (schedule.dueTime === null || schedule.reminderAt === null)
+    return { ...schedule, dueDate, dueTime };
+
+  const minuteCount = countMinutesBetween(
+    joinWallClock(dueDate, schedule.dueTime),
+    joinWallClock(dueDate, dueTime),
+  );
+  return {
+    ...schedule,
+    dueDate,
+    dueTime,
+    reminderAt: shiftWallClock(schedule.reminderAt, minuteCount),
   };
 }
 

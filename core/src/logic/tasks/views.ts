@@ -39,11 +39,13 @@ export function isInInbox(task: Task, lists: ListsById): boolean {
   return task.listId === null ? task.dueDate === null : findTaskList(task, lists) === undefined;
 }
 
+export function isDueAfter(task: Task, day: DayString): boolean {
+  return task.dueDate !== null && task.dueDate > day;
+}
+
 export function listLaterTasks(openTasks: readonly Task[], today: DayString): Task[] {
   const lastWeekDay = getLastWeekDay(today);
-  return openTasks
-    .filter((task) => task.dueDate !== null && task.dueDate > lastWeekDay)
-    .sort(compareByDueDate);
+  return openTasks.filter((task) => isDueAfter(task, lastWeekDay)).sort(compareByDueDate);
 }
 
 /** Earliest first, undated last. */

@@ -1,11 +1,55 @@
-// TODO: scaffold, replaced by the feature's implementation.
+import type { Task } from '@dayfern/core/domain/task';
+import { isInInbox } from '@dayfern/core/logic/tasks/views';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
+import { useRuntime } from '../../store/runtime';
+import { commonStrings } from '../../strings/common';
+import { inboxStrings } from '../../strings/planner';
+import { taskStrings } from '../../strings/task';
+import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { QuickAddBar } from '../quickAdd/QuickAddBar';
+import { useScrollToAddedTask } from '../quickAdd/useScrollToAddedTask';
+import { SearchButton } from '../search/SearchButton';
+import { useOpenTaskIds } from '../task/displayedTasks';
+import { TaskFlatList } from '../task/TaskFlatList';
+import { TaskRow } from '../task/TaskRow';
+import { openInboxMenu } from './openInboxMenu';
+
+function MenuButton({ task }: { task: Task }): ReactNode {
+  const runtime = useRuntime();
+  return (
+    <IconButton
+      icon={Ellipsis}
+      label={taskStrings.formatMoveLabel(task.title)}
+      onPress={() => openInboxMenu(runtime, task)}
+    />
+  );
+}
+
+function renderMenuButton(task: Task): ReactNode {
+  return <MenuButton task={task} />;
+}
 
 export function InboxScreen(): ReactNode {
+  const taskIds = useOpenTaskIds((tasks, { lists }) =>
+    tasks.filter((task) => isInInbox(task, lists)),
+  );
+  const { requestScroll, listProps } = useScrollToAddedTask();
   return (
-    <Screen isTab title="Inbox">
-      {null}
+    <Screen
+      isTab
+      title={commonStrings.tabs.Inbox}
+      subtitle={inboxStrings.subtitle}
+      headerActions={<SearchButton />}
+      footer={<QuickAddBar onAddedHere={requestScroll} />}
+    >
+      <TaskFlatList
+        {...listProps}
+        items={taskIds}
+        emptyMessage={inboxStrings.empty}
+        renderTask={(taskId) => <TaskRow taskId={taskId} renderTrailing={renderMenuButton} />}
+      />
     </Screen>
   );
 }

@@ -1,11 +1,105 @@
-// TODO: scaffold, replaced by the feature's implementation.
-import type { ReactNode } from 'react';
+import { listTasksDoneOn, listTasksForDay } from '@dayfern/core/logic/tasks/views';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDateFormatter, useToday } from '../../store/hooks';
+import { commonStrings } from '../../strings/common';
+import { todayStrings } from '../../strings/planner';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { sizes, spacing } from '../../ui/theme';
+import { createDeferredComponent } from '../deferred';
+import { QuickAddBar } from '../quickAdd/QuickAddBar';
+import { useScrollToAddedTask } from '../quickAdd/useScrollToAddedTask';
+import { navigationRef } from '../routes';
+import { SearchButton } from '../search/SearchButton';
+import { StorageNotice } from '../storage/StorageNotice';
+import { useDoneTaskIds, useOpenTaskIds } from '../task/displayedTasks';
+import type { TaskListItem } from '../task/TaskFlatList';
+import { DoneToggle } from './DoneToggle';
+import { MorningCard } from './MorningCard';
+import { ReorderableTaskList } from './ReorderableTaskList';
+
+const AccountNotice = createDeferredComponent((modules) => modules.AccountNotice);
+const CaptureJobsCard = createDeferredComponent((modules) => modules.CaptureJobsCard);
+const FreshStartCard = createDeferredComponent((modules) => modules.FreshStartCard);
+const ReviewOfferCard = createDeferredComponent((modules) => modules.ReviewOfferCard);
+const SuggestOrderPill = createDeferredComponent((modules) => modules.SuggestOrderPill);
+const SyncNotice = createDeferredComponent((modules) => modules.SyncNotice);
+
+function ListHeader({ openTaskIds }: { openTaskIds: readonly string[] }): ReactNode {
+  return (
+    <View style={styles.listHeader}>
+      <StorageNotice />
+      <MorningCard openTaskIds={openTaskIds} />
+      <AccountNotice />
+      <SyncNotice />
+      <CaptureJobsCard />
+      <FreshStartCard />
+      <ReviewOfferCard />
+      {openTaskIds.length > 0 && (
+        <View style={styles.toDoHeader}>
+          <SectionHeader title={todayStrings.toDo}>
+            {openTaskIds.length > 1 && <SuggestOrderPill />}
+          </SectionHeader>
+        </View>
+      )}
+    </View>
+  );
+}
 
 export function TodayScreen(): ReactNode {
+  const today = useToday();
+  const dates = useDateFormatter();
+  const openTaskIds = useOpenTaskIds((tasks) => listTasksForDay(tasks, today, today));
+  const doneTaskIds = useDoneTaskIds((records) => listTasksDoneOn(records.tasks.values(), today));
+  const [isDoneExpanded, setIsDoneExpanded] = useState(false);
+  const { requestScroll, listProps } = useScrollToAddedTask();
+
+  const items: TaskListItem[] = [...openTaskIds];
+  if (doneTaskIds.length > 0) {
+    if (openTaskIds.length === 0)
+      items.push({ key: 'allDone', element: <EmptyState message={todayStrings.allDone} /> });
+    items.push({
+      key: 'doneToggle',
+      element: <DoneToggle isExpanded={isDoneExpanded} onChange={setIsDoneExpanded} />,
+    });
+    if (isDoneExpanded) items.push(...doneTaskIds);
+  }
+
   return (
-    <Screen isTab title="Today">
-      {null}
+    <Screen
+      isTab
+      title={commonStrings.tabs.Today}
+      subtitle={dates.formatDay(today, 'full')}
+      headerActions={
+        <>
+          <SearchButton />
+          <IconButton
+            variant="header"
+            icon={Settings}
+            label={commonStrings.settings}
+            onPress={() => navigationRef.navigate('Settings')}
+          />
+        </>
+      }
+      footer={<QuickAddBar dueDate={today} onAddedHere={requestScroll} />}
+    >
+      <ReorderableTaskList
+        {...listProps}
+        items={items}
+        reorderableCount={openTaskIds.length}
+        emptyMessage={todayStrings.empty}
+        ListHeaderComponent={<ListHeader openTaskIds={openTaskIds} />}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.sm },
+  // Reserves the height of the deferred pill, so that the rows do not shift when it appears.
+  toDoHeader: { minHeight: sizes.touchTarget, justifyContent: 'center', marginTop: -spacing.xs },
+});

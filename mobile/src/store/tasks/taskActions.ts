@@ -1,10 +1,10 @@
 import { createTask, type Task, type TaskInput } from '@dayfern/core/domain/task';
 import type { DayString, Timestamp } from '@dayfern/core/domain/time';
-import { getNextOrder, ORDER_GAP } from '@dayfern/core/logic/ordering';
+import { getNextOrder, moveItemToIndex, ORDER_GAP } from '@dayfern/core/logic/ordering';
 import { completeOccurrence, discardHiddenSuccessors } from '@dayfern/core/logic/repeats/series';
 import { applyTaskChanges, rescheduleTask } from '@dayfern/core/logic/tasks/rescheduleTask';
 import type { Undo } from '../records/recordStore';
-import { selectTask } from '../records/selectors';
+import { selectTask, selectTodayTasks } from '../records/selectors';
 import type { Runtime } from '../runtime';
 
 export function findTask({ records }: Runtime, id: string): Task | undefined {
@@ -92,4 +92,13 @@ export function completeTask(runtime: Runtime, id: string, completedAt?: Timesta
         )
       : [];
   return runtime.records.save({ tasks }, now);
+}
+
+export function moveTodayTaskToIndex(
+  { records, clock }: Runtime,
+  id: string,
+  toIndex: number,
+): void {
+  const todayTasks = selectTodayTasks(records.state.getState(), clock.state.getState().today);
+  records.save({ tasks: moveItemToIndex(todayTasks, id, toIndex) });
 }

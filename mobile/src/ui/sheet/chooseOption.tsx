@@ -30,7 +30,12 @@ function OptionSheet<Result>({
       <FormCard>
         {options.map(({ result, ...content }, index) =>
           selected === undefined ? (
-            <FormRow key={index} {...content} onPress={() => chooseAndClose(result)} />
+            <FormRow
+              key={index}
+              {...content}
+              hasChevron={false}
+              onPress={() => chooseAndClose(result)}
+            />
           ) : (
             <RadioRow
               key={index}

@@ -1,0 +1,96 @@
+import { MAX_TITLE_LENGTH } from '@dayfern/core/domain/task';
+import type { DayString } from '@dayfern/core/domain/time';
+import type { QuickAddField } from '@dayfern/core/logic/quickAdd/parseQuickAdd';
+import { isWithinLength } from '@dayfern/core/logic/textLength';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View, type TextInput } from 'react-native';
+import { useRuntime } from '../../store/runtime';
+import { addTasks } from '../../store/tasks/taskActions';
+import { quickAddStrings, taskStrings } from '../../strings/task';
+import { ComposerBar } from '../../ui/ComposerBar';
+import { showToast } from '../../ui/toast/toastStore';
+import { loadDeferredModules } from '../deferred';
+import { describeTaskLocation } from '../task/taskFeedback';
+import { QuickAddChips } from './QuickAddChips';
+import { useQuickAddParser } from './useQuickAddParser';
+
+type Props = {
+  dueDate?: DayString | null;
+  listId?: string | null;
+  placeholder?: string;
+  /** Focuses the field on mount and whenever `dueDate` changes. */
+  autoFocus?: boolean;
+  /** Called when the new task belongs on the current screen. */
+  onAddedHere?: () => void;
+};
+
+export function QuickAddBar({
+  dueDate = null,
+  listId = null,
+  placeholder = quickAddStrings.field,
+  autoFocus,
+  onAddedHere,
+}: Props): ReactNode {
+  const runtime = useRuntime();
+  const parseEntry = useQuickAddParser(dueDate);
+  const fieldRef = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const [ignoredFields, setIgnoredFields] = useState<QuickAddField[]>([]);
+
+  const entry = text.trim() === '' ? null : parseEntry(text, ignoredFields);
+  const isTooLong = entry !== null && !isWithinLength(entry.result.title, MAX_TITLE_LENGTH);
+
+  useEffect(() => {
+    if (autoFocus) fieldRef.current?.focus();
+  }, [autoFocus, dueDate]);
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    if (nextText === '') setIgnoredFields([]);
+  }
+
+  function dismissChip(field: QuickAddField): void {
+    setIgnoredFields([...ignoredFields, field]);
+    fieldRef.current?.focus();
+  }
+
+  function submitTask(): void {
+    if (entry === null || isTooLong) return;
+
+    const input = { ...entry.result, listId };
+    addTasks(runtime, [{ ...input, source: 'typed' }]);
+    changeText('');
+    fieldRef.current?.focus();
+
+    if (listId !== null || input.dueDate === dueDate) onAddedHere?.();
+    else showToast(quickAddStrings.formatAdded(describeTaskLocation(runtime, input)));
+  }
+
+  async function openCapture(): Promise<void> {
+    const { openCaptureSheet } = await loadDeferredModules();
+    await openCaptureSheet({ defaults: { dueDate, listId } });
+  }
+
+  return (
+    <View>
+      {entry && <QuickAddChips entry={entry} onDismiss={dismissChip} />}
+      <ComposerBar
+        ref={fieldRef}
+        label={quickAddStrings.field}
+        placeholder={placeholder}
+        enterKeyHint="done"
+        value={text}
+        onChangeText={changeText}
+        onSubmitEditing={submitTask}
+        error={isTooLong ? taskStrings.titleErrors.tooLong : undefined}
+        button={
+          entry
+            ? { icon: ArrowUp, label: quickAddStrings.add, onPress: submitTask }
+            : { icon: Plus, label: quickAddStrings.capture, onPress: openCapture }
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import type { DayString } from '@dayfern/core/domain/time';
+import {
+  analyzeQuickAdd,
+  type QuickAddField,
+  type QuickAddResult,
+} from '@dayfern/core/logic/quickAdd/parseQuickAdd';
+import { useRuntime } from '../../store/runtime';
+
+export type ParsedEntry = { result: QuickAddResult; typedFields: QuickAddField[] };
+
+/** Returns a parser bound to the device's clock and locale. Undated text gets `defaultDay`. */
+export function useQuickAddParser(
+  defaultDay: DayString | null,
+): (text: string, ignoredFields: readonly QuickAddField[]) => ParsedEntry {
+  const { device } = useRuntime().services;
+  return (text, ignoredFields) => {
+    const options = {
+      now: new Date(device.getNow()),
+      locale: device.getLocale(),
+      ignoredFields,
+      defaultDay,
+    };
+    const { result, typedFields } = analyzeQuickAdd(text, options);
+    return { result: { ...result, dueDate: result.dueDate ?? defaultDay }, typedFields };
+  };
+}

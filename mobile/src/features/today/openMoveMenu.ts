@@ -1,0 +1,33 @@
+import { selectTodayTasks } from '../../store/records/selectors';
+import type { Runtime } from '../../store/runtime';
+import { moveTodayTaskToIndex } from '../../store/tasks/taskActions';
+import { todayStrings } from '../../strings/planner';
+import { taskStrings } from '../../strings/task';
+import { chooseOption, type Option } from '../../ui/sheet/chooseOption';
+import { openMoveToDayMenu } from '../schedule/dayAndTimeMenus';
+
+export async function openMoveMenu(runtime: Runtime, taskId: string): Promise<void> {
+  const tasks = selectTodayTasks(
+    runtime.records.state.getState(),
+    runtime.clock.state.getState().today,
+  );
+  const index = tasks.findIndex((task) => task.id === taskId);
+  const lastIndex = tasks.length - 1;
+
+  const options: Option<number | 'day'>[] = [];
+  if (index > 0)
+    options.push(
+      { label: todayStrings.moveToTop, result: 0 },
+      { label: todayStrings.moveUp, result: index - 1 },
+    );
+  if (index < lastIndex)
+    options.push(
+      { label: todayStrings.moveDown, result: index + 1 },
+      { label: todayStrings.moveToBottom, result: lastIndex },
+    );
+  options.push({ label: taskStrings.moveToDay, result: 'day' });
+
+  const choice = await chooseOption({ title: todayStrings.move, options });
+  if (choice === 'day') await openMoveToDayMenu(runtime, taskId);
+  else if (choice !== undefined) moveTodayTaskToIndex(runtime, taskId, choice);
+}

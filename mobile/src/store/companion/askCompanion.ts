@@ -1,0 +1,54 @@
+import { hasPlus } from '@dayfern/core/domain/account';
+import { joinWallClock } from '@dayfern/core/logic/days';
+import { CallError, type Callable } from '@dayfern/core/ports/callable';
+import { MAX_SHARED_MEMORY_COUNT, type CompanionContext } from '@dayfern/core/ports/companion';
+import { callServer, getServerStateCache } from '../account/serverClient';
+import { selectSettings } from '../records/selectors';
+import type { Runtime } from '../runtime';
+import { abandonRequest } from './abandonedRequests';
+import { getCompanionConsent } from './consent';
+
+function listNewestMemoryTexts({ records }: Runtime): string[] {
+  return [...records.state.getState().memory.values()]
+    .filter((item) => !item.deleted)
+    .sort((first, second) => second.createdAt - first.createdAt)
+    .slice(0, MAX_SHARED_MEMORY_COUNT)
+    .map((item) => item.text);
+}
+
+async function buildContext(runtime: Runtime): Promise<CompanionContext> {
+  const { device } = runtime.services;
+  const { account } = await getServerStateCache(runtime).read();
+  const { today, time, timeZone } = runtime.clock.state.getState();
+  const settings = selectSettings(runtime.records.state.getState());
+  const memoryOn = settings.memoryOn && hasPlus(account, device.getNow());
+  return {
+    requestId: device.createUuid(),
+    timeZone,
+    locale: device.getLocale(),
+    localDateTime: joinWallClock(today, time),
+    tone: settings.tone,
+    memoryOn,
+    memory: memoryOn ? listNewestMemoryTexts(runtime) : [],
+  };
+}
+
+/** The only path from the app to Lisa. Rejects with `consentRequired` until the user has allowed it. */
+export async function askCompanion<Request extends { context: CompanionContext }, Reply>(
+  runtime: Runtime,
+  callable: Callable<Request, Reply>,
+  fields: Omit<Request, 'context'>,
+): Promise<Reply> {
+  if (!(await getCompanionConsent(runtime).read())) {
+    throw new CallError<'consentRequired'>('consentRequired', `${callable.name} requires consent`);
+  }
+
+  const context = await buildContext(runtime);
+  try {
+    return await callServer(runtime, callable, { ...fields, context } as Request);
+  } catch (error) {
+    const isReplyLost = error instanceof CallError && ['timeout', 'offline'].includes(error.code);
+    if (isReplyLost) await abandonRequest(runtime, context.requestId);
+    throw error;
+  }
+}

@@ -1,0 +1,40 @@
+import { CallError, type CommonErrorCode } from '@dayfern/core/ports/callable';
+import type { CompanionErrorCode } from '@dayfern/core/ports/companion';
+
+const COULD_NOT_ANSWER = 'Lisa could not answer this time. Nothing was lost.';
+
+const ERROR_MESSAGES: Record<string, string> = {
+  offline: 'Lisa needs a connection',
+  timeout: 'Lisa took too long to answer. Nothing was lost.',
+  notConfigured: 'Lisa is not available in this version of Dayfern.',
+  unauthenticated: COULD_NOT_ANSWER,
+  accountDeleted: 'This account has been deleted. Your tasks are still on this device.',
+  invalidRequest: COULD_NOT_ANSWER,
+  requestTooLarge: 'That is too large to send to Lisa. Nothing was lost.',
+  rateLimited: 'Lisa is very busy. Please try again later.',
+  internal: COULD_NOT_ANSWER,
+  consentRequired: 'Lisa needs your permission first.',
+  plusRequired: 'This is part of Dayfern Plus.',
+  dailyLimitReached: 'You have reached today’s limit for this. It resets at midnight.',
+  serviceBusy: 'Lisa is very busy. Please try again later.',
+  modelFailed: COULD_NOT_ANSWER,
+  noSpeechFound: 'Lisa could not hear any words in that recording.',
+  noTasksFound: 'Lisa found nothing to do in that.',
+  unreadableMedia: 'Lisa could not open that file.',
+  recordingTooLong: 'That recording is longer than your plan allows.',
+} satisfies Record<CommonErrorCode | CompanionErrorCode | 'consentRequired', string>;
+
+export function getCompanionErrorMessage(code: string): string {
+  return ERROR_MESSAGES[code] ?? COULD_NOT_ANSWER;
+}
+
+export function describeCompanionError(error: unknown): string {
+  return error instanceof CallError ? getCompanionErrorMessage(error.code) : COULD_NOT_ANSWER;
+}
+
+export const consentStrings = {
+  title: 'Before Lisa helps',
+  message:
+    'Lisa is an AI. When you ask for her help, Dayfern sends your recording, image or message to an AI service, with the titles, notes and dates of related tasks, your local time, and what she remembers if memory is on. Your email is never sent. You can withdraw this in Settings.',
+  allow: 'Allow',
+};
