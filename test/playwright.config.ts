@@ -6,7 +6,7 @@ import { appUrl, EMULATOR_ENVIRONMENT } from './support/testAddresses';
 Object.assign(process.env, EMULATOR_ENVIRONMENT);
 
 export default defineConfig({
-  testDir: 'browser',
+  projects: ['browser', 'speech', 'screenshots'].map((name) => ({ name, testDir: name })),
   outputDir: '../test-results',
   fullyParallel: true,
   workers: 2,

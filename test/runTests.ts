@@ -15,6 +15,9 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { EMULATOR_ENVIRONMENT, ports } from './support/testAddresses';
 
+// Tests use the offline assistant even when the shell names a model server.
+delete process.env.MODEL_URL;
+
 const shutdown = createShutdown();
 
 const startBackend = memoizeAsync(async () => {
@@ -38,14 +41,23 @@ async function serveApp() {
   );
 }
 
+const VITEST = ['vitest', 'run'];
+const PLAYWRIGHT = ['playwright', 'test', '--config=test/playwright.config.ts'];
+
 const SUITES = {
-  unit: { command: ['vitest', 'run', '--project', 'unit'], services: [] },
-  emulator: { command: ['vitest', 'run', '--project', 'emulator'], services: [startBackend] },
-  browser: {
-    command: ['playwright', 'test', '--config', 'test/playwright.config.ts'],
+  unit: { command: [...VITEST, '--project=unit'], services: [] },
+  phone: { command: ['jest', '--config=test/phone/jest.config.cjs'], services: [] },
+  emulator: { command: [...VITEST, '--project=emulator'], services: [startBackend] },
+  browser: { command: [...PLAYWRIGHT, '--project=browser'], services: [startBackend, serveApp] },
+  speech: { command: [...PLAYWRIGHT, '--project=speech'], services: [startBackend, serveApp] },
+  screenshots: {
+    command: [...PLAYWRIGHT, '--project=screenshots'],
     services: [startBackend, serveApp],
   },
+  release: { command: [...VITEST, '--project=release'], services: [] },
 };
+
+const DEFAULT_SUITE_NAMES = ['unit', 'phone', 'emulator', 'browser'];
 
 async function runSuite(suiteName, runnerArguments) {
   const suite = SUITES[suiteName];
@@ -68,7 +80,7 @@ async function runTests([suiteName, ...runnerArguments]) {
 
   requireEmulatorPrerequisites();
   requireChromiumPath();
-  for (const name of Object.keys(SUITES)) await runSuite(name, []);
+  for (const name of DEFAULT_SUITE_NAMES) await runSuite(name, []);
 }
 
 runTests(process.argv.slice(2)).then(

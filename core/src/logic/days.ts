@@ -37,6 +37,10 @@ export function shiftDay(day: DayString, dayCount: number): DayString {
   return toDayString(addDays(toLocalDate(day), dayCount));
 }
 
+export function getLaterDay(firstDay: DayString, secondDay: DayString): DayString {
+  return firstDay > secondDay ? firstDay : secondDay;
+}
+
 export function countDaysBetween(fromDay: DayString, toDay: DayString): number {
   return differenceInCalendarDays(toLocalDate(toDay), toLocalDate(fromDay));
 }

@@ -3,7 +3,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { setDate } from 'date-fns/setDate';
 import type { Repeat } from '../../domain/repeat';
 import type { DayString } from '../../domain/time';
-import { countDaysBetween, shiftDay, toDayString, toLocalDate } from '../days';
+import { countDaysBetween, getLaterDay, shiftDay, toDayString, toLocalDate } from '../days';
 
 const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
@@ -30,20 +30,14 @@ function findNextWeekday(repeat: Repeat, startDay: DayString, afterDay: DayStrin
   }
 }
 
-/**
- * The month offset from `startDay` of the scheduled day that this occurrence stands for. It is not
- * 0 when the user moved the occurrence across a month boundary. Postponing is more common than
- * advancing, so a scheduled day counts as already taken only within a quarter period after
- * `startDay`.
- */
+/** The month offset of the latest day on or before `startDay` that matches the rule. */
 function findAnchorMonthOffset(repeat: Repeat, startDay: DayString, dayOfMonth: number): number {
   const isYearly = repeat.unit === 'year';
   const startMonth = toLocalDate(startDay).getMonth() + 1;
   const periodMonths = isYearly ? MONTHS_PER_YEAR : 1;
-  const latestAnchorDay = shiftDay(startDay, periodMonths * DAYS_PER_WEEK);
 
-  let offset = periodMonths + (isYearly ? (repeat.month ?? startMonth) - startMonth : 0);
-  while (shiftMonth(startDay, offset, dayOfMonth) > latestAnchorDay) offset -= periodMonths;
+  let offset = isYearly ? (repeat.month ?? startMonth) - startMonth : 0;
+  while (shiftMonth(startDay, offset, dayOfMonth) > startDay) offset -= periodMonths;
   return offset;
 }
 
@@ -73,5 +67,5 @@ export function nextDueDate(repeat: Repeat, dueDate: DayString, completedOn: Day
     const intervalOnly = { ...repeat, weekdays: [], dayOfMonth: null, month: null };
     return findNextOccurrence(intervalOnly, completedOn, completedOn);
   }
-  return findNextOccurrence(repeat, dueDate, completedOn > dueDate ? completedOn : dueDate);
+  return findNextOccurrence(repeat, dueDate, getLaterDay(dueDate, completedOn));
 }
