@@ -1,6 +1,6 @@
-// TODO: scaffold, replaced by the feature's implementation.
 import type { NotificationServices } from '@dayfern/core/ports/notificationServices';
+import { createNotificationCenter } from './notificationCenter';
 
 export function createNotificationServices(): NotificationServices {
-  return {};
+  return { notificationCenter: createNotificationCenter(), pushService: null };
 }

@@ -1,7 +1,23 @@
-// TODO: scaffold, replaced by the feature's implementation.
 import type { ReactNode } from 'react';
-import { Screen } from '../../ui/Screen';
+import { useAccountStatus } from '../../store/account/serverClient';
+import { commonStrings } from '../../strings/common';
+import { settingsStrings } from '../../strings/settings';
+import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { AccountSection } from '../account/AccountSection';
+import { DeleteAccountButton } from '../account/DeleteAccountButton';
+import { CompanionSection } from './CompanionSection';
+import { DataSection } from './DataSection';
 
 export function SettingsScreen(): ReactNode {
-  return <Screen title="Settings">{null}</Screen>;
+  const { email } = useAccountStatus();
+  return (
+    <Screen title={commonStrings.settings} subtitle={email ?? settingsStrings.guest}>
+      <ScreenScrollView>
+        <CompanionSection />
+        <AccountSection />
+        <DataSection />
+        <DeleteAccountButton />
+      </ScreenScrollView>
+    </Screen>
+  );
 }
