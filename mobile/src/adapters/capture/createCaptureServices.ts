@@ -1,6 +1,12 @@
-// TODO: scaffold, replaced by the feature's implementation.
 import type { CaptureServices } from '@dayfern/core/ports/captureServices';
+import { createCaptureFileStore } from './captureFileStore';
+import { createImageLibrary } from './imageLibrary';
+import { createMicrophone } from './microphone';
 
 export function createCaptureServices(): CaptureServices {
-  return {};
+  return {
+    microphone: createMicrophone(),
+    imageLibrary: createImageLibrary(),
+    captureFiles: createCaptureFileStore(),
+  };
 }

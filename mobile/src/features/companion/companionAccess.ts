@@ -1,28 +1,15 @@
-import { hasPlus } from '@dayfern/core/domain/account';
-import { countRemainingUses, type AiFeature } from '@dayfern/core/domain/planLimits';
+import type { AiFeature } from '@dayfern/core/domain/planLimits';
 import { CallError } from '@dayfern/core/ports/callable';
 import type { CompanionErrorCode } from '@dayfern/core/ports/companion';
-import { getServerStateCache } from '../../store/account/serverClient';
 import { refundAbandonedRequests } from '../../store/companion/abandonedRequests';
+import { readAllowance } from '../../store/companion/allowance';
+import { requireConnection } from '../../store/companion/connection';
 import { getCompanionConsent } from '../../store/companion/consent';
 import type { Runtime } from '../../store/runtime';
 import { commonStrings } from '../../strings/common';
 import { consentStrings } from '../../strings/companion';
 import { confirmAction } from '../../ui/sheet/confirmAction';
 import { openUpgradeSheet } from '../plus/openUpgradeSheet';
-
-async function readAllowance(
-  runtime: Runtime,
-  feature: AiFeature,
-): Promise<{ hasUse: boolean; isPlus: boolean }> {
-  const { account } = await getServerStateCache(runtime).read();
-  const now = runtime.services.device.getNow();
-  const { today } = runtime.clock.state.getState();
-  return {
-    hasUse: countRemainingUses(account, feature, today, now) > 0,
-    isPlus: hasPlus(account, now),
-  };
-}
 
 /** Offers Plus when the plan has no use left. Resolves with true if the action may go on. */
 export async function ensureAllowance(runtime: Runtime, feature: AiFeature): Promise<boolean> {
@@ -66,8 +53,6 @@ export async function ensureCompanionAccess(
   // With consent given, the request itself is the connection check.
   if (await getCompanionConsent(runtime).read()) return true;
 
-  const { backend } = await runtime.services.loadServer();
-  if (!(await backend.checkConnection()))
-    throw new CallError('offline', 'The server did not answer the ping');
+  await requireConnection(runtime);
   return ensureConsent(runtime);
 }

@@ -3,15 +3,14 @@ import { joinWallClock } from '@dayfern/core/logic/days';
 import { CallError, type Callable } from '@dayfern/core/ports/callable';
 import { MAX_SHARED_MEMORY_COUNT, type CompanionContext } from '@dayfern/core/ports/companion';
 import { callServer, getServerStateCache } from '../account/serverClient';
+import { selectMemoryItems } from '../memory/memoryItems';
 import { selectSettings } from '../records/selectors';
 import type { Runtime } from '../runtime';
 import { abandonRequest } from './abandonedRequests';
-import { getCompanionConsent } from './consent';
+import { requireConsent } from './consent';
 
 function listNewestMemoryTexts({ records }: Runtime): string[] {
-  return [...records.state.getState().memory.values()]
-    .filter((item) => !item.deleted)
-    .sort((first, second) => second.createdAt - first.createdAt)
+  return selectMemoryItems(records.state.getState())
     .slice(0, MAX_SHARED_MEMORY_COUNT)
     .map((item) => item.text);
 }
@@ -33,19 +32,26 @@ async function buildContext(runtime: Runtime): Promise<CompanionContext> {
   };
 }
 
-/** The only path from the app to Lisa. Rejects with `consentRequired` until the user has allowed it. */
+/** A queued capture stores its request id, and its "tomorrow" counts from when it was made. */
+type ContextOverrides = Pick<CompanionContext, 'requestId' | 'localDateTime'>;
+
+/**
+ * The only path from the app to Lisa. Rejects with `consentRequired` until the user has allowed it.
+ * A request cannot be recalled, so if `signal` is aborted when the reply arrives, its use is refunded.
+ */
 export async function askCompanion<Request extends { context: CompanionContext }, Reply>(
   runtime: Runtime,
   callable: Callable<Request, Reply>,
-  fields: Omit<Request, 'context'>,
+  fields: Omit<Request, 'context'> & { context?: ContextOverrides },
+  signal?: AbortSignal,
 ): Promise<Reply> {
-  if (!(await getCompanionConsent(runtime).read())) {
-    throw new CallError<'consentRequired'>('consentRequired', `${callable.name} requires consent`);
-  }
+  await requireConsent(runtime);
 
-  const context = await buildContext(runtime);
+  const context = { ...(await buildContext(runtime)), ...fields.context };
   try {
-    return await callServer(runtime, callable, { ...fields, context } as Request);
+    const reply = await callServer(runtime, callable, { ...fields, context } as Request);
+    if (signal?.aborted) await abandonRequest(runtime, context.requestId);
+    return reply;
   } catch (error) {
     const isReplyLost = error instanceof CallError && ['timeout', 'offline'].includes(error.code);
     if (isReplyLost) await abandonRequest(runtime, context.requestId);

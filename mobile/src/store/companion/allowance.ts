@@ -1,0 +1,18 @@
+import { hasPlus } from '@dayfern/core/domain/account';
+import { countRemainingUses, getPlanLimits, type AiFeature } from '@dayfern/core/domain/planLimits';
+import { getServerStateCache } from '../account/serverClient';
+import type { Runtime } from '../runtime';
+
+type Allowance = { hasUse: boolean; isInPlan: boolean; isPlus: boolean };
+
+/** What the cached account status allows today. The server enforces the same limits. */
+export async function readAllowance(runtime: Runtime, feature: AiFeature): Promise<Allowance> {
+  const { account } = await getServerStateCache(runtime).read();
+  const now = runtime.services.device.getNow();
+  const { today } = runtime.clock.state.getState();
+  return {
+    hasUse: countRemainingUses(account, feature, today, now) > 0,
+    isInPlan: getPlanLimits(account, now).dailyUses[feature] > 0,
+    isPlus: hasPlus(account, now),
+  };
+}
