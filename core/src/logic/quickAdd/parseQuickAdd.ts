@@ -1,7 +1,15 @@
-// TODO: scaffold, replaced by the feature's implementation.
 import type { Task } from '../../domain/task';
+import type { DayString } from '../../domain/time';
+import { toDayString } from '../days';
+import { EVENING_WORDS, MORNING_WORDS, SEPARATORS } from './contextWords';
+import { findPhrases, type Phrase } from './findPhrases';
+import type { Meridiem, ScheduleField } from './phraseRule';
+import { removePhrases } from './removePhrases';
+import { resolveSchedule } from './resolveSchedule';
+import { selectPhrases } from './selectPhrases';
+import { tokenizeText, type Token } from './tokenizeText';
 
-export type QuickAddField = 'dueDate' | 'dueTime' | 'repeat';
+export type QuickAddField = ScheduleField;
 export type QuickAddResult = Pick<Task, 'title' | QuickAddField>;
 export type QuickAddOptions = {
   now: Date;
@@ -9,17 +17,46 @@ export type QuickAddOptions = {
   /** Fields whose words stay in the title, because the user dismissed their chip. */
   ignoredFields?: readonly QuickAddField[];
   /** The day for a time or repeat that is typed without a day. Defaults to today. */
-  defaultDay?: string | null;
+  defaultDay?: DayString | null;
 };
+
+/** Bounds the work per keystroke. Longer text is far over the title limit and is not parsed. */
+const MAX_PARSED_LENGTH = 1000;
+
+function inferMeridiem(tokens: readonly Token[]): Meridiem | undefined {
+  if (tokens.some((token) => MORNING_WORDS.has(token.normalized))) return 'am';
+  return tokens.some((token) => EVENING_WORDS.has(token.normalized)) ? 'pm' : undefined;
+}
+
+function hasWordOutsidePhrases(tokens: readonly Token[], phrases: readonly Phrase[]): boolean {
+  return tokens.some(
+    (token, index) =>
+      !SEPARATORS.has(token.normalized) &&
+      phrases.every(({ startIndex, endIndex }) => index < startIndex || index >= endIndex),
+  );
+}
 
 /** Also lists the fields that the text names explicitly. A day implied by a time is not listed. */
 export function analyzeQuickAdd(
   text: string,
-  _options: QuickAddOptions,
+  { now, locale, ignoredFields = [], defaultDay }: QuickAddOptions,
 ): { result: QuickAddResult; typedFields: QuickAddField[] } {
+  const trimmedText = text.trim();
+  const today = toDayString(now);
+  const tokens = trimmedText.length > MAX_PARSED_LENGTH ? [] : tokenizeText(trimmedText);
+  const candidates = findPhrases(tokens, { now, today, locale, allowsPastDates: false });
+  const selected = selectPhrases(candidates, tokens);
+  const phrases = hasWordOutsidePhrases(tokens, selected)
+    ? selected.filter(({ field }) => !ignoredFields.includes(field))
+    : [];
+
+  const defaults = { now, day: defaultDay ?? today, meridiem: inferMeridiem(tokens) };
   return {
-    result: { title: text.trim(), dueDate: null, dueTime: null, repeat: null },
-    typedFields: [],
+    result: {
+      title: removePhrases(trimmedText, phrases, tokens),
+      ...resolveSchedule(phrases, defaults),
+    },
+    typedFields: phrases.map((phrase) => phrase.field),
   };
 }
 

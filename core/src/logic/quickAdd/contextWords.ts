@@ -1,0 +1,71 @@
+// Each set holds normalized tokens.
+function createWordSet(words: string): ReadonlySet<string> {
+  return new Set(words.trim().split(/\s+/));
+}
+
+export const SEPARATORS = createWordSet('. , ; : - ( ) [ ] ! ?');
+
+/** After these, a date describes something other than the task: "notes from Monday". */
+export const DESCRIPTION_MARKERS = createWordSet(`
+  a an the my our your his their its any some every each last past previous that next other
+  of for from to about re regarding since until till til through after in into than as like vs
+  except not is are was were be been called named titled say says twice times
+  1st 2nd 3rd 4th
+`);
+
+/** Before "on", "at" or "by" these form a phrasal verb: "look at 3", "decide on Friday". */
+export const PHRASAL_VERBS = createWordSet(`
+  look looking decide agree settle reflect focus comment vote based closed open opens closes
+`);
+
+/** These turn the weekday after them into a name: "Black Friday". */
+export const DAY_NAME_MODIFIERS = createWordSet(`
+  black cyber good easter palm ash shrove maundy holy fat super giving casual taco meatless
+  mothering remembrance pancake throwback freaky ruby blue bloody manic whit bowl holiday
+`);
+
+/** These label the number after them: "chapter 3/12", "flat 4a". */
+export const NUMBER_LABELS = createWordSet(`
+  chapter page part section verse psalm question exercise lesson unit step level episode season
+  version size room flat apt apartment seat gate platform row form score ratio scale pace
+  timestamp cost costs
+`);
+
+/** With one of these in the title, "at 5" or "by 2" is an amount. */
+export const AMOUNT_WORDS = createWordSet(`
+  increase decrease reduce raise lower multiply divide shorten lengthen extend widen scale cut
+  cap capped set keep sell price priced rate rated value valued thermostat volume oven
+`);
+
+/** With one of these first, capitalized words are the name of a work or a publication. */
+export const MEDIA_VERBS = createWordSet(`
+  read reread watch rewatch stream listen play rent download borrow buy order learn practise
+  practice memorise memorize study renew cancel subscribe
+`);
+
+/** A date after one of these belongs to the subordinate clause: "ask if they open on Sunday". */
+export const CLAUSE_MARKERS = createWordSet('if whether why what who which when where how');
+
+/** These link two dates into a range or a choice: "Monday to Friday". */
+export const RANGE_CONNECTORS = createWordSet('to or and through thru until till vs -');
+
+/** Any other word after a date is probably a noun that the date describes: "Sunday roast". */
+export const FUNCTION_WORDS = createWordSet(`
+  about re regarding at in on to for from with w/ without by via near before after during until
+  till over around and but or so then if when while once because as unless instead
+  i i'm i’m i'll i’ll we you the a an my our please pls asap latest again too also though maybe
+  hopefully definitely urgent urgently online 1st don't don’t remember ok okay thanks
+`);
+
+/** After a leading date, these start the task itself: "Friday call the bank". */
+export const TASK_VERBS = createWordSet(`
+  ask book bring buy call cancel check clean collect cook do drop email feed fetch file finish fix
+  get go make meet message mow order pack pay phone pick post prepare print put remind renew return
+  ring see send start submit take text tidy visit wash water write
+`);
+
+export const MORNING_WORDS = createWordSet('breakfast wake alarm sunrise morning');
+export const EVENING_WORDS = createWordSet(`
+  dinner supper drinks pub party movie film cinema theatre theater concert gig bed bedtime evening
+  night
+`);

@@ -1,0 +1,37 @@
+import { casual, GB } from 'chrono-node/en';
+import type { DayString } from '../../domain/time';
+import { shiftDay, toDayString, toLocalDate } from '../days';
+import { memoizeLatest } from '../memoize';
+import type { ParseContext } from './phraseRule';
+
+const isDayFirstLocale = memoizeLatest((locale: string): boolean => {
+  const parts = new Intl.DateTimeFormat(locale).formatToParts(0).map((part) => part.type);
+  return parts.indexOf('day') < parts.indexOf('month');
+});
+
+/** Converts one date expression, such as "next fri", "3/4" or "in 2 weeks", with chrono-node. */
+export function resolveDay(expression: string, context: ParseContext): DayString | null {
+  const { today, locale, allowsPastDates } = context;
+  const isNumeric = !/[a-z]/.test(expression);
+  const parser = isNumeric && isDayFirstLocale(locale) ? GB : casual;
+  // chrono-node implies noon, so a reference at noon keeps today's date from counting as past.
+  const date = parser.parseDate(expression.replace(/the | \./g, ''), toLocalDate(today), {
+    forwardDate: !allowsPastDates,
+  });
+  if (!date) return null;
+
+  const day = toDayString(date);
+  return allowsPastDates || day >= today ? day : null;
+}
+
+const MAX_SEARCHED_DAY_COUNT = 366;
+
+/** The first day within a year from `startDay`, inclusive, that satisfies `isMatch`. */
+export function findDay(startDay: DayString, isMatch: (date: Date) => boolean): DayString | null {
+  const date = toLocalDate(startDay);
+  for (let offset = 0; offset <= MAX_SEARCHED_DAY_COUNT; offset += 1) {
+    if (isMatch(date)) return shiftDay(startDay, offset);
+    date.setDate(date.getDate() + 1);
+  }
+  return null;
+}

@@ -1,0 +1,64 @@
+import { toNumeral } from './numberWords';
+
+export type Token = {
+  /** The characters as typed, from `start` up to but excluding `end`. */
+  source: string;
+  /** Lower case, with abbreviations expanded and number words as numerals. */
+  normalized: string;
+  start: number;
+  end: number;
+};
+
+const WORD_EDGE = '[^\\s.,;:!?()[\\]"“”@~–—-]';
+const QUOTATION = '"[^"]*"|“[^”]*”|[\'‘][^\'‘’]*[\'’](?!\\w)';
+const DOTTED_MERIDIEM = '(?:\\d[\\d:.]{0,4})?[apAP]\\.[mM]\\.';
+
+// A quotation is one token, and a word keeps its inner punctuation, so that no rule matches inside
+// a quoted title, a URL, a file name or a possessive.
+const TOKEN_PATTERN = new RegExp(
+  `${QUOTATION}|${DOTTED_MERIDIEM}|${WORD_EDGE}(?:[^\\s,;()—]*${WORD_EDGE})?|\\S`,
+  'g',
+);
+
+const SPELLINGS: [pattern: RegExp, replacement: string][] = [
+  [/^(?:tmrw?|tmw|tmoro?|tomoz|tomo|tomorr?o|tomm?orr?ow|tomrw|2morrow|2moro|2mrw)$/, 'tomorrow'],
+  [/^(?:tdy|2day)$/, 'today'],
+  [/^(?:tonite|2nite|2night)$/, 'tonight'],
+  [/^nxt$/, 'next'],
+  [/^wk(s?)$/, 'week$1'],
+  [/^wke?nd(s?)$/, 'weekend$1'],
+  [/^mth(s?)$/, 'month$1'],
+  [/^yr(s?)$/, 'year$1'],
+  [/^hr(s?)$/, 'hour$1'],
+  [/^min(s?)$/, 'minute$1'],
+  [/^o['’]clock$/, 'oclock'],
+  [/^([\d:.]*[ap])\.m\.?$/, '$1m'],
+  [/^@$/, 'at'],
+  [/^&$/, 'and'],
+  [/[–—]/g, '-'],
+];
+
+function normalizeWord(source: string): string {
+  const word = source.toLowerCase();
+  const spelling = SPELLINGS.find(([pattern]) => word.search(pattern) >= 0);
+  return spelling ? word.replace(...spelling) : (toNumeral(word) ?? word);
+}
+
+export function tokenizeText(text: string): Token[] {
+  const tokens: Token[] = [];
+  for (const { 0: source, index: start } of text.matchAll(TOKEN_PATTERN)) {
+    const end = start + source.length;
+    const previous = tokens.at(-1);
+    const numeral = previous && toNumeral(`${previous.source} ${source}`.toLowerCase());
+    if (numeral) {
+      Object.assign(previous, {
+        source: text.slice(previous.start, end),
+        normalized: numeral,
+        end,
+      });
+    } else {
+      tokens.push({ source, normalized: normalizeWord(source), start, end });
+    }
+  }
+  return tokens;
+}
