@@ -1,4 +1,5 @@
 import type { CollectionName, RecordTypes } from '../../domain/collections';
+import type { Step } from '../../domain/task';
 
 /**
  * A field group is the unit of conflict: its fields are stamped and merged together. A field in no
@@ -34,17 +35,13 @@ const FIELD_GROUPS: {
 /** Each step of a task is a group of its own, named by this prefix and the step id. */
 export const STEP_GROUP_PREFIX = 'step_';
 
-/** Group name to the group's fields. A removed step has no entry. */
-export function splitIntoGroups<Name extends CollectionName>(
+export function listFieldGroups<Name extends CollectionName>(
   name: Name,
-  record: RecordTypes[Name],
-): Map<string, object> {
-  const groups = new Map<string, object>();
-  for (const [groupName, fields] of Object.entries(FIELD_GROUPS[name])) {
-    groups.set(groupName, Object.fromEntries(fields.map((field) => [field, record[field]])));
-  }
-  if ('steps' in record) {
-    for (const step of record.steps) groups.set(STEP_GROUP_PREFIX + step.id, step);
-  }
-  return groups;
+): [groupName: string, fields: readonly (keyof RecordTypes[Name])[]][] {
+  return Object.entries(FIELD_GROUPS[name]);
+}
+
+/** Group name to step. A removed step has no entry. */
+export function getStepGroups(steps: readonly Step[]): Map<string, Step> {
+  return new Map(steps.map((step) => [STEP_GROUP_PREFIX + step.id, step]));
 }

@@ -89,6 +89,8 @@ export function createRecordStore(database: LocalDatabase, device: Device): Reco
     };
   }
 
+  database.subscribeToErase(() => state.setState({ ...INITIAL_RECORD_STATE, loadStatus: 'ready' }));
+
   return {
     state,
     commit,

@@ -22,7 +22,8 @@ export function createPersistedValue<Value>(
 
   const loadValue = memoizeAsync(async () => {
     const [value = initialValue] = await database.readValues<Value>([key]);
-    state.setState({ value, isLoaded: true });
+    // An erase during the read has already set the state.
+    if (!state.getState().isLoaded) state.setState({ value, isLoaded: true });
   });
 
   async function update(getNextValue: (value: Value) => Value): Promise<void> {
@@ -33,6 +34,9 @@ export function createPersistedValue<Value>(
     state.setState({ value });
   }
 
+  database.subscribeToErase((keptKeys) => {
+    if (!keptKeys.includes(key)) state.setState({ value: initialValue, isLoaded: true });
+  });
   loadValue().catch((error: unknown) => console.warn(`Failed to load key "${key}"`, error));
 
   return {
