@@ -1,7 +1,7 @@
-// TODO: scaffold, replaced by the feature's implementation.
 import { Router } from 'express';
+import { createTestStoreRouter } from '../testStore/createTestStoreRouter';
 import type { BackendOptions, ToolService } from './backendOptions';
 
-export async function startAccountTools(_options: BackendOptions): Promise<ToolService> {
-  return { router: Router() };
+export async function startAccountTools({ dataDirectory }: BackendOptions): Promise<ToolService> {
+  return { router: Router().use('/test-store', await createTestStoreRouter(dataDirectory)) };
 }

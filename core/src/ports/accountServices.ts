@@ -1,2 +1,6 @@
-// TODO: scaffold, replaced by the feature's implementation.
-export type AccountServices = object;
+import type { Billing } from './billing';
+
+export interface AccountServices {
+  /** Null in a build that cannot sell Plus. */
+  billing: Billing | null;
+}

@@ -1,6 +1,6 @@
-// TODO: scaffold, replaced by the feature's implementation.
 import type { ReactNode } from 'react';
+import { TestStorePanel } from './TestStorePanel';
 
 export function AccountPanel(): ReactNode {
-  return null;
+  return <TestStorePanel />;
 }

@@ -1,6 +1,6 @@
-// TODO: scaffold, replaced by the feature's implementation.
 import type { AccountServices } from '@dayfern/core/ports/accountServices';
+import { testStoreBilling } from './testStoreBilling';
 
 export function createBrowserAccountServices(): AccountServices {
-  return {};
+  return { billing: testStoreBilling };
 }

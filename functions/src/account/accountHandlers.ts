@@ -1,5 +1,5 @@
-// TODO: scaffold, replaced by the feature's implementation.
+import { verifyReceiptHandler } from '../billing/verifyReceiptHandler';
 import type { Handler } from '../callable/runHandler';
-import type { ServerServices } from '../serverServices';
+import type { AccountServerServices } from './accountServerServices';
 
-export const accountHandlers: Handler<ServerServices>[] = [];
+export const accountHandlers: Handler<AccountServerServices>[] = [verifyReceiptHandler];

@@ -1,5 +1,85 @@
-// TODO: scaffold, replaced by the feature's implementation.
 import type { AiFeature } from '@dayfern/core/domain/planLimits';
+import { toDayString } from '@dayfern/core/logic/days';
+import Brain from 'lucide-react-native/icons/brain';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Mic from 'lucide-react-native/icons/mic';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useAccountStatus } from '../../store/account/serverClient';
+import { useDateFormatter } from '../../store/hooks';
+import { useHasPlus } from '../../store/plus/useHasPlus';
+import { useRuntime } from '../../store/runtime';
+import { commonStrings } from '../../strings/common';
+import { plusStrings } from '../../strings/plus';
+import { FormCard, FormRow } from '../../ui/FormCard';
+import { Notice } from '../../ui/Notice';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { openSheet, useCloseSheet } from '../../ui/sheet/sheetStore';
+import { LegalLinks } from './LegalLinks';
+import { PurchaseControls } from './PurchaseControls';
+
+type UpgradeReason = AiFeature | 'memory';
+
+function BenefitList(): ReactNode {
+  const { benefits } = plusStrings;
+  return (
+    <FormCard>
+      <FormRow icon={ImageIcon} label={benefits.image} />
+      <FormRow icon={Mic} label={benefits.voice} />
+      <FormRow icon={Brain} label={benefits.memory} />
+      <FormRow icon={NotebookPen} label={benefits.weeklyReview} />
+    </FormCard>
+  );
+}
+
+function PlusOffer({ reason }: { reason?: UpgradeReason }): ReactNode {
+  const { billing } = useRuntime().services;
+  const isPlus = useHasPlus();
+  const closeSheet = useCloseSheet();
+
+  // Plus can also start without a tap: after an approval, or a purchase confirmed late.
+  useEffect(() => {
+    if (isPlus) closeSheet();
+  }, [isPlus, closeSheet]);
+
+  return (
+    <>
+      <Notice message={reason ? plusStrings.reasons[reason] : plusStrings.introduction} />
+      <BenefitList />
+      {billing ? (
+        <PurchaseControls billing={billing} />
+      ) : (
+        <Notice message={plusStrings.unavailable} />
+      )}
+    </>
+  );
+}
+
+function UpgradeSheet({ reason }: { reason?: UpgradeReason }): ReactNode {
+  const { plusExpiresAt } = useAccountStatus();
+  const dates = useDateFormatter();
+  const [wasPlusOnOpen] = useState(useHasPlus());
+
+  return (
+    <Sheet title={plusStrings.title} cancelLabel={commonStrings.close}>
+      {wasPlusOnOpen && plusExpiresAt !== null ? (
+        <>
+          <Notice
+            message={plusStrings.formatActiveUntil(
+              dates.formatDay(toDayString(plusExpiresAt), 'dayAndMonth'),
+            )}
+          />
+          <BenefitList />
+        </>
+      ) : (
+        <PlusOffer reason={reason} />
+      )}
+      <LegalLinks />
+    </Sheet>
+  );
+}
 
 /** Resolves when the sheet has closed. The caller then reads the account status again. */
-export async function openUpgradeSheet(_reason?: AiFeature | 'memory'): Promise<void> {}
+export function openUpgradeSheet(reason?: UpgradeReason): Promise<void> {
+  return openSheet(<UpgradeSheet reason={reason} />);
+}

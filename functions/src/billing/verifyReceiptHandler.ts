@@ -1,0 +1,32 @@
+import { verifyReceiptCallable } from '@dayfern/core/ports/accountCallables';
+import { readOrCreateAccount } from '../account/accountDocument';
+import type { AccountServerServices } from '../account/accountServerServices';
+import { hashIdentifier } from '../account/hashIdentifier';
+import { defineHandler, type CallContext } from '../callable/runHandler';
+import { recordPurchase } from './purchaseOwnership';
+
+export const verifyReceiptHandler = defineHandler(
+  verifyReceiptCallable,
+  async (
+    { receipt: { store, token }, transfersOwnership },
+    { uid, services }: CallContext<AccountServerServices>,
+  ) => {
+    const now = services.getNow();
+    const purchase = await services.receiptVerifiers[store](token, now);
+    await recordPurchase(services, hashIdentifier(store, purchase.storeId), purchase, {
+      uid,
+      transfersOwnership,
+    });
+
+    if (purchase.replacedStoreId !== undefined) {
+      // Google Play may still report a replaced token as active, so this statement is final.
+      await recordPurchase(
+        services,
+        hashIdentifier(store, purchase.replacedStoreId),
+        { expiresAt: now, attestedAt: Number.MAX_SAFE_INTEGER },
+        { uid, transfersOwnership: false },
+      );
+    }
+    return { reply: null, account: await readOrCreateAccount(services.firestore, uid) };
+  },
+);

@@ -1,0 +1,4 @@
+export const accountStrings = {
+  sectionTitle: 'Account',
+  guest: 'Guest on this device',
+};
