@@ -1,6 +1,8 @@
-// TODO: scaffold, replaced by the feature's implementation.
 import type { SystemServices } from '@dayfern/core/ports/systemServices';
+import { createLinks } from './links';
+import { shareInbox } from './shareInbox';
+import { systemExtensions } from './systemExtensions';
 
 export function createSystemServices(): SystemServices {
-  return {};
+  return { links: createLinks(), shareInbox, ...systemExtensions };
 }

@@ -1,7 +1,14 @@
-// TODO: scaffold, replaced by the feature's implementation.
 import type { ReactNode } from 'react';
-import { Screen } from '../../ui/Screen';
+import { privacyStrings } from '../../strings/privacy';
+import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { PrivacyContent } from './PrivacyContent';
 
 export function PrivacyScreen(): ReactNode {
-  return <Screen title="Privacy">{null}</Screen>;
+  return (
+    <Screen title={privacyStrings.title}>
+      <ScreenScrollView>
+        <PrivacyContent />
+      </ScreenScrollView>
+    </Screen>
+  );
 }

@@ -1,7 +1,71 @@
-// TODO: scaffold, replaced by the feature's implementation.
+import { parseAppLink } from '@dayfern/core/logic/system/appLinks';
 import type { Unsubscribe } from '@dayfern/core/ports/device';
 import type { Runtime } from '../../store/runtime';
+import { createSerialJob } from '../../store/system/createSerialJob';
+import { reconcileLiveActivity } from '../../store/system/reconcileLiveActivity';
+import { reconcileWidget } from '../../store/system/reconcileWidget';
+import { takeSharedItems } from '../../store/system/takeSharedItems';
+import { takeShortcutCommands } from '../../store/system/takeShortcutCommands';
+import { systemStrings } from '../../strings/system';
+import { showToast } from '../../ui/toast/toastStore';
+import { openAppLink } from './openAppLink';
 
-export function startSystemSurfaces(_runtime: Runtime): Unsubscribe {
-  return () => undefined;
+// Lets an edit paint first, and batches a run of edits into one update.
+const RECONCILE_DELAY_MS = 300;
+
+/** Takes what the system left for the app, and keeps the widget and the live activity current. */
+export function startSystemSurfaces(runtime: Runtime): Unsubscribe {
+  const { services, records, clock } = runtime;
+  const openUrls = new Set<string>();
+  let reconcileTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const updateWidget = createSerialJob('widget', () => reconcileWidget(runtime));
+  const updateLiveActivity = createSerialJob('liveActivity', () => reconcileLiveActivity(runtime));
+  const takeShare = createSerialJob('share', async () => {
+    if ((await takeSharedItems(runtime)) > 0) showToast(systemStrings.unreadableShare);
+  });
+  const takeCommands = createSerialJob('shortcuts', async () => {
+    const { addedCount, malformedCount } = await takeShortcutCommands(runtime);
+    if (malformedCount > 0) showToast(systemStrings.malformedCommand);
+    else if (addedCount > 0) showToast(systemStrings.formatAddedFromShortcuts(addedCount));
+  });
+
+  function runAllJobs(): void {
+    for (const runJob of [takeShare, takeCommands, updateWidget, updateLiveActivity]) runJob();
+  }
+
+  function scheduleReconcile(): void {
+    reconcileTimer ??= setTimeout(() => {
+      reconcileTimer = undefined;
+      updateWidget();
+      updateLiveActivity();
+    }, RECONCILE_DELAY_MS);
+  }
+
+  function handleUrl(url: string): void {
+    const link = parseAppLink(url);
+    if (link.kind === 'share') takeShare();
+
+    // A second tap on a widget must not stack a second copy of the same sheet.
+    if (openUrls.has(url)) return;
+    openUrls.add(url);
+    openAppLink(runtime, link)
+      .catch((error: unknown) =>
+        console.warn(`Failed to open a link of kind "${link.kind}"`, error),
+      )
+      .finally(() => openUrls.delete(url));
+  }
+
+  const unsubscribeCallbacks = [
+    services.links.subscribe(handleUrl),
+    services.device.subscribeToResume(runAllJobs),
+    records.state.subscribe(scheduleReconcile),
+    clock.state.subscribe(scheduleReconcile),
+  ];
+  runAllJobs();
+
+  return () => {
+    clearTimeout(reconcileTimer);
+    unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
+  };
 }
