@@ -7,6 +7,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useAccountStatus } from '../../store/account/serverClient';
 import { useRecords, useSettings } from '../../store/hooks';
+import { selectMemoryItems } from '../../store/memory/memoryItems';
 import { changePermission } from '../../store/notifications/permission';
 import { updateSettings } from '../../store/records/settingsActions';
 import { useRuntime } from '../../store/runtime';
@@ -35,9 +36,7 @@ function MemorySwitch(): ReactNode {
 }
 
 function MemoryItemsRow(): ReactNode {
-  const itemCount = useRecords(
-    (state) => [...state.memory.values()].filter((item) => !item.deleted).length,
-  );
+  const itemCount = useRecords((state) => selectMemoryItems(state).length);
   return (
     <FormRow
       icon={Bookmark}

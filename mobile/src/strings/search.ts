@@ -1,0 +1,7 @@
+export const searchStrings = {
+  field: 'Search tasks',
+  clear: 'Clear search',
+  prompt: 'Find a task by its title, notes or steps.',
+  noMatches: 'No task has those words.',
+  noRecentMatches: 'No recent task has those words.',
+};
