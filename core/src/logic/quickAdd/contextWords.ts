@@ -15,13 +15,13 @@ export const DESCRIPTION_MARKERS = createWordSet(`
 
 /** Before "on", "at" or "by" these form a phrasal verb: "look at 3", "decide on Friday". */
 export const PHRASAL_VERBS = createWordSet(`
-  look looking decide agree settle reflect focus comment vote based closed open opens closes
+  look looking click tap decide agree settle reflect focus comment vote based closed open opens closes
 `);
 
 /** These turn the weekday after them into a name: "Black Friday". */
 export const DAY_NAME_MODIFIERS = createWordSet(`
   black cyber good easter palm ash shrove maundy holy fat super giving casual taco meatless
-  mothering remembrance pancake throwback freaky ruby blue bloody manic whit bowl holiday
+  mothering remembrance pancake throwback freaky ruby blue bloody manic whit bowl holiday tgi
 `);
 
 /** These label the number after them: "chapter 3/12", "flat 4a". */
@@ -31,11 +31,35 @@ export const NUMBER_LABELS = createWordSet(`
   timestamp cost costs
 `);
 
-/** With one of these in the title, "at 5" or "by 2" is an amount. */
-export const AMOUNT_WORDS = createWordSet(`
-  increase decrease reduce raise lower multiply divide shorten lengthen extend widen scale cut
-  cap capped set keep sell price priced rate rated value valued thermostat volume oven
+/** With one of these first, "by 2" is an amount. */
+export const CHANGE_VERBS = createWordSet(`
+  increase decrease reduce raise lower multiply divide shorten lengthen extend widen scale cut bump
+  shift offset indent
 `);
+
+/** With one of these first or directly before it, "at 5" is an amount. */
+export const AMOUNT_WORDS = createWordSet(`
+  cap capped keep sell price priced rate rated value valued thermostat volume brightness limit
+  temperature pressure dial speed fridge
+`);
+
+/** With one of these in the title, "at 1:30" is a position in a recording. */
+export const RECORDING_NOUNS = createWordSet('video clip recording footage audio track song solo');
+
+/** A plain weekday or date after one of these is in the past: "photos taken on Sunday". */
+export const PAST_VERBS = createWordSet(`
+  taken bought sent received ordered dated issued missed discussed met said mentioned placed born
+  happened borrowed arrived lost found made left
+`);
+
+/** With one of these after it, a leading date names a document: "9am meeting notes". */
+export const DOCUMENT_NOUNS = createWordSet(`
+  notes minutes agenda recap summary photos pictures ideas receipt playlist routine template
+  checklist recipe recipes
+`);
+
+/** With one of these in the title, "in 30 minutes" is a goal. */
+export const GOAL_WORDS = createWordSet('learn master solve lose 5k 10k mile marathon');
 
 /** With one of these first, capitalized words are the name of a work or a publication. */
 export const MEDIA_VERBS = createWordSet(`
@@ -53,7 +77,7 @@ export const RANGE_CONNECTORS = createWordSet('to or and through thru until till
 export const FUNCTION_WORDS = createWordSet(`
   about re regarding at in on to for from with w/ without by via near before after during until
   till over around and but or so then if when while once because as unless instead
-  i i'm i’m i'll i’ll we you the a an my our please pls asap latest again too also though maybe
+  room zoom downtown upstairs downstairs outside the a an my our please pls asap latest again too also though maybe
   hopefully definitely urgent urgently online 1st don't don’t remember ok okay thanks
 `);
 

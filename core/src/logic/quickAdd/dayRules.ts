@@ -15,9 +15,11 @@ import { findDay, resolveDay } from './resolveDay';
 import {
   DAY_PERIOD,
   DAY_PERIOD_SUFFIX,
+  MONTH,
   MONTH_AND_DAY,
   ORDINAL,
   toMeridiem,
+  toMonthIndex,
   toWeekdayIndex,
   WEEKDAY,
 } from './vocabulary';
@@ -26,6 +28,15 @@ const DURATION =
   '(?:(?:\\d{1,3}|an?|a couple(?: of)?) (?:day|week|fortnight|month|year)s?|\\d{1,3} ?(?:days?|weeks?|wks?|mos?|w)|(?:[14-9]|\\d\\d)d)';
 const TIME_SUFFIX = "(?:(?:['’]s?)? time)?";
 const FRACTION_OR_IDIOM = '(?:[1-9]/(?:[1-9]|10|16)|1[0135]/1[06]|24/7|[79]/11)';
+const FIXED_HOLIDAYS = {
+  "new year['’]?s day": '1 jan',
+  "valentine['’]?s day": '14 feb',
+  halloween: '31 oct',
+  'christmas eve': '24 dec',
+  'christmas day': '25 dec',
+  'boxing day': '26 dec',
+  "new year['’]?s eve": '31 dec',
+};
 
 function findWeekday(name: string, startDay: DayString): DayString | null {
   return findDay(startDay, (date) => date.getDay() === toWeekdayIndex(name));
@@ -94,7 +105,7 @@ export const DAY_RULES: PhraseRule[] = [
   ),
   defineRule(
     HIGH_CONFIDENCE,
-    `(?:later )?(?:to(?=night)|this )(${DAY_PERIOD})`,
+    `(?:later )?(?:to(?=night)|this )(${DAY_PERIOD}|[ap]m)`,
     ([period], { today }) => ({
       day: today,
       meridiem: toMeridiem(period),
@@ -139,21 +150,41 @@ export const DAY_RULES: PhraseRule[] = [
     `(?:in )?(${DURATION}(?= from)|(?:a|\\d) weeks?) (?:from |on )?(now|today|tomorrow|${WEEKDAY})`,
     ([duration = '', name = ''], context) => addDuration(duration, name, context),
   ),
+  defineDayRule(MEDIUM_CONFIDENCE, `(${WEEKDAY}) week`, ([name = ''], context) =>
+    addDuration('1 week', name, context),
+  ),
 
-  defineDayRule(MEDIUM_CONFIDENCE, 'eod|(?:the )?end of (?:the )?day', (_, { today }) => today),
   defineDayRule(
     MEDIUM_CONFIDENCE,
-    'eow|(?:the )?end of (?:the |this |(next ))?week',
+    'eod|(?<=by )cob|close of (?:business|play)|(?:(?:at )?the )?end of (?:the )?day',
+    (_, { today }) => today,
+  ),
+  defineDayRule(
+    MEDIUM_CONFIDENCE,
+    'eow|(?:(?:at )?the )?end of (?:the |this |(next ))?week',
     ([next], context) =>
       next ? resolveDay('next fri', context) : findWeekday('fri', context.today),
   ),
   defineDayRule(
     MEDIUM_CONFIDENCE,
-    `eom|month end|(?:the )?(end|last day|start|beginning|${ORDINAL}(?: day)?) of (?:the |this |(next ))?month`,
+    `eom|month end|(?:(?:at )?the )?(end|last day|start|beginning|${ORDINAL}(?: day)?) of (?:the |this |(next ))?month`,
     ([position = 'end', next], { today }) => resolveDayOfMonth(position, next ? 1 : 0, today),
   ),
   defineDayRule(LOW_CONFIDENCE, '(?:the )?end of (?:the |this )?year', (_, context) =>
     resolveDay('31 dec', context),
+  ),
+  defineDayRule(
+    MEDIUM_CONFIDENCE,
+    `(?:(?:at )?the )?(?:end|last day) of (${MONTH})`,
+    ([month = ''], { today }) =>
+      findDay(
+        today,
+        (date) =>
+          date.getDate() === getDaysInMonth(date) && date.getMonth() === toMonthIndex(month),
+      ),
+  ),
+  ...Object.entries(FIXED_HOLIDAYS).map(([name, date]) =>
+    defineDayRule(LOW_CONFIDENCE, name, (_, context) => resolveDay(date, context)),
   ),
 
   defineDateRule(MEDIUM_CONFIDENCE, `${MONTH_AND_DAY}(?:(?: , | |-)(?:19|20)\\d\\d)?`),

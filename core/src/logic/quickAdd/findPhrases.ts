@@ -29,16 +29,19 @@ type RuleMatch = { field: ScheduleField; rule: PhraseRule; match: RegExpExecArra
 const DUE = '(?:(?:is |are )?due|deadline)(?: :)?';
 const END_OF_DAY = `(?:by )?(?:eod|cob|end of (?:the )?day|close of business)(?= (?:on|today|tomorrow|next|${WEEKDAY})\\b)`;
 
+// In "turn the heating on tomorrow", "on" belongs to the title.
+const ON = 'on(?! (?:today|tomorrow|tonight|in|every|each|daily)\\b)';
+
 const GRAMMARS: Grammar[] = [
   {
     field: 'repeat',
-    prefix: compileTokenPattern(`${DUE}(?: on)?|on|by|repeat(?:s|ing)?`),
+    prefix: compileTokenPattern(`${DUE}(?: on)?|${ON}|by|repeat(?:s|ing)?`),
     rules: REPEAT_RULES,
   },
   {
     field: 'dueDate',
     prefix: compileTokenPattern(
-      `(?:${DUE}|starting|starts|beginning|1st thing|sometime|early|${END_OF_DAY})(?: on| by| from)?|on|by|before|from|no later than`,
+      `(?:${DUE}|starting|starts|beginning|1st thing|sometime|early|${END_OF_DAY})(?: on| by| from)?|${ON}|by|before|from|no later than`,
     ),
     rules: DAY_RULES,
   },

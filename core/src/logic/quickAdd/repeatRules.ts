@@ -3,6 +3,7 @@ import { toLocalDate } from '../days';
 import {
   defineRule,
   HIGH_CONFIDENCE,
+  LOW_CONFIDENCE,
   MEDIUM_CONFIDENCE,
   type ParseContext,
   type PhraseRule,
@@ -26,8 +27,8 @@ const FREQUENCY =
   '(?:daily|everyday|weekly|bi-?weekly|fortnightly|monthly|quarterly|yearly|annually)';
 const WEEKDAY_GROUP = '(?:week ?day|work(?:ing)? ?day|business day|weeknight|weekend)';
 const WEEKDAY_RANGE = `${WEEKDAY}(?:-| (?:-|to|through|thru) )${WEEKDAY}`;
-const MORE_WEEKDAYS = `(?:(?:/|(?: ,)?(?: and| \\+)? )${WEEKDAY}s?){0,6}`;
-const WEEKDAY_SET = `(?:${WEEKDAY_GROUP}s?|${WEEKDAY_RANGE}|${WEEKDAY}s?${MORE_WEEKDAYS})`;
+const NEXT_WEEKDAY = `(?:(?:/|(?: ,)?(?: and| \\+)? )${WEEKDAY}s?)`;
+const WEEKDAY_SET = `(?:${WEEKDAY_GROUP}s?|${WEEKDAY_RANGE}|${WEEKDAY}s?${NEXT_WEEKDAY}{0,6})`;
 const DAY_OF_MONTH = `(?:${ORDINAL}(?: day)?|last day|end)`;
 const AFTER_COMPLETION =
   "(?:after|from) (?:(?:when )?i(?:['’]ve| have)? (?:last )?(?:finish(?:ed)?|completed?|do|did|done)(?: it| them)?|(?:finishing|completing)(?: it)?|(?:it(?:['’]s| is) |last )?(?:done|finished|completed)|(?:the )?(?:last )?completion|(?:the )?last time)";
@@ -70,6 +71,10 @@ function resolveInterval(groups: (string | undefined)[]): RepeatOptions | null {
   if (dayOfMonth)
     return unit === 'month' ? { unit, interval, dayOfMonth: parseDayOfMonth(dayOfMonth) } : null;
   return { unit, interval, afterCompletion: afterCompletion !== undefined };
+}
+
+function resolveWeekly([weekdaySet = '']: (string | undefined)[]): RepeatOptions {
+  return { unit: 'week', weekdays: parseWeekdaySet(weekdaySet) };
 }
 
 /** Any repeat can be followed by a period such as "morning". */
@@ -118,9 +123,11 @@ export const REPEAT_RULES: PhraseRule[] = [
   ),
   defineRepeatRule(
     MEDIUM_CONFIDENCE,
-    `(${WEEKDAY_GROUP}s|weekday(?= ${DAY_PERIOD}s)|${WEEKDAY}(?:(?<=day)s${MORE_WEEKDAYS}|(?= ${DAY_PERIOD}s)))`,
-    ([weekdaySet]) => resolveInterval(['1', 'week', weekdaySet]),
+    `(${WEEKDAY_GROUP}s|weekday(?= ${DAY_PERIOD}s)|${WEEKDAY}(?:(?<=day)s${NEXT_WEEKDAY}{0,6}|(?= ${DAY_PERIOD}s)))`,
+    resolveWeekly,
   ),
+  defineRepeatRule(MEDIUM_CONFIDENCE, `(${WEEKDAY}${NEXT_WEEKDAY}{2,6})`, resolveWeekly),
+  defineRepeatRule(LOW_CONFIDENCE, `((?=mon)${WEEKDAY_RANGE})(?<=fri|friday)`, resolveWeekly),
   defineRepeatRule(
     HIGH_CONFIDENCE,
     `(?:${EVERY} day|daily) (?:except|but) (?:on |for )?(${WEEKDAY_SET})`,

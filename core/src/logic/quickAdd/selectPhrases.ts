@@ -1,8 +1,11 @@
-import { getWord, isExcludedByPrecedingWords, isFollowedByNoun } from './checkContext';
-import { RANGE_CONNECTORS } from './contextWords';
+import { DOCUMENT_NOUNS, FUNCTION_WORDS, RANGE_CONNECTORS, TASK_VERBS } from './contextWords';
 import type { Phrase } from './findPhrases';
+import { isPartOfTitle } from './isPartOfTitle';
 import { HIGH_CONFIDENCE, LOW_CONFIDENCE } from './phraseRule';
-import type { Token } from './tokenizeText';
+import { getWord, startsInUpperCase, type Token } from './tokenizeText';
+
+const TIME_ZONE_ABBREVIATION = /^(?:[ecmp][sd]?t|utc|gmt|bst|ces?t|ist|jst|ae[sd]t)$/;
+const POSSESSIVE_DAY = /^(?:tomorrow|(?:mon|tues|wednes|thurs|fri|satur|sun)day)['’]s$/;
 
 /** A prefix, and each neighboring phrase, raises the confidence by one level. */
 function computeConfidence(group: readonly Phrase[]): number {
@@ -29,35 +32,67 @@ function groupPhrases(phrases: readonly Phrase[], tokens: readonly Token[]): Phr
   return groups;
 }
 
+/** True if `group`, which ends with `last`, probably describes the next word: "Sunday roast". */
+function modifiesNextWord(
+  group: readonly Phrase[],
+  last: Phrase,
+  tokens: readonly Token[],
+): boolean {
+  const nextWord = getWord(tokens, last.endIndex);
+  if (!/^[a-z\d]/.test(nextWord) || FUNCTION_WORDS.has(nextWord) || nextWord.includes('://'))
+    return false;
+  if (nextWord === 'of') return true;
+
+  if (group[0]?.startIndex === 0) {
+    if (last.field !== 'repeat' && TASK_VERBS.has(nextWord)) return false;
+    if (computeConfidence(group) >= HIGH_CONFIDENCE) return false;
+    const hasDigit = tokens.slice(0, last.endIndex).some(({ source }) => /\d/.test(source));
+    return (
+      !hasDigit ||
+      /^\d+(?:p|\/\d+)$/.test(getWord(tokens, 0)) ||
+      tokens.some(({ normalized }) => DOCUMENT_NOUNS.has(normalized))
+    );
+  }
+  const isAdverb = /^to(?:day|morrow|night)$/.test(tokens[last.endIndex - 1]?.source ?? '');
+  const precedesPlaceName =
+    group.length > 1 &&
+    last.confidence > LOW_CONFIDENCE &&
+    startsInUpperCase(tokens[last.endIndex]);
+  return !isAdverb && !precedesPlaceName;
+}
+
 /** The phrases of `group` that remain once the words on both sides are taken into account. */
 function trimGroup(group: readonly Phrase[], tokens: readonly Token[]): readonly Phrase[] {
   const [first] = group;
   const last = group.at(-1);
-  if (!first || !last) return [];
-
-  const confidence = computeConfidence(group);
-  if (confidence === LOW_CONFIDENCE) return [];
-  if (isExcludedByPrecedingWords(first, tokens)) {
-    return first.confidence === LOW_CONFIDENCE ? trimGroup(group.slice(1), tokens) : [];
+  if (!first || !last || computeConfidence(group) === LOW_CONFIDENCE) return [];
+  if (isPartOfTitle(first, tokens)) {
+    const canPrecedeSchedule = first.confidence === LOW_CONFIDENCE && !first.hasPrefix;
+    return canPrecedeSchedule ? trimGroup(group.slice(1), tokens) : [];
   }
-  const opensSentence =
-    first.startIndex === 0 &&
-    confidence >= HIGH_CONFIDENCE &&
-    getWord(tokens, last.endIndex) !== 'of';
-  return opensSentence || !isFollowedByNoun(last, tokens)
-    ? group
-    : trimGroup(group.slice(0, -1), tokens);
+  const isInOtherZone = TIME_ZONE_ABBREVIATION.test(getWord(tokens, last.endIndex));
+  return isInOtherZone || modifiesNextWord(group, last, tokens)
+    ? trimGroup(group.slice(0, -1), tokens)
+    : group;
 }
 
-function startsRange(
+/** "Monday to Friday", "at 3 or 4", "tue thu". */
+function hasAlternative(
   phrase: Phrase,
   phrases: readonly Phrase[],
   tokens: readonly Token[],
 ): boolean {
-  return (
-    RANGE_CONNECTORS.has(getWord(tokens, phrase.endIndex)) &&
-    (/^\d/.test(getWord(tokens, phrase.endIndex + 1)) ||
-      phrases.some(({ startIndex }) => startIndex === phrase.endIndex + 1))
+  const hasConnector = RANGE_CONNECTORS.has(getWord(tokens, phrase.endIndex));
+  if (hasConnector && /^\d+(?:st|nd|rd|th)?$/.test(getWord(tokens, phrase.endIndex + 1))) {
+    return !/^[ap]m$/.test(getWord(tokens, phrase.endIndex + 2)) || phrase.field === 'dueTime';
+  }
+  return phrases.some(
+    (other) =>
+      other.field === phrase.field &&
+      ((hasConnector && other.startIndex === phrase.endIndex + 1) ||
+        (other.endIndex === phrase.startIndex &&
+          !phrase.hasPrefix &&
+          other.confidence === phrase.confidence)),
   );
 }
 
@@ -69,12 +104,13 @@ export function selectPhrases(phrases: readonly Phrase[], tokens: readonly Token
   // The time alone would put "Sunday lunch at 1" on today.
   const isTimeOfAnotherDay =
     selected.every((phrase) => phrase.field === 'dueTime') &&
-    phrases.some(
-      (phrase) => phrase.field === 'dueDate' && computeConfidence([phrase]) > LOW_CONFIDENCE,
-    );
+    (tokens.some((token) => POSSESSIVE_DAY.test(token.normalized)) ||
+      phrases.some(
+        (phrase) => phrase.field === 'dueDate' && computeConfidence([phrase]) > LOW_CONFIDENCE,
+      ));
   const isAmbiguous =
     isTimeOfAnotherDay ||
     fields.size < selected.length ||
-    selected.some((phrase) => phrase.value === null || startsRange(phrase, phrases, tokens));
+    selected.some((phrase) => phrase.value === null || hasAlternative(phrase, phrases, tokens));
   return isAmbiguous ? [] : selected;
 }

@@ -8,13 +8,13 @@ import {
   type PhraseRule,
   type PhraseValue,
 } from './phraseRule';
-import { DAY_PERIOD, toMeridiem } from './vocabulary';
+import { DAY_PERIOD, toMeridiem, WEEKDAY } from './vocabulary';
 
 const HOUR = '(?:0?[1-9]|1[0-2])';
 const HOUR_24 = '(?:[01]?\\d|2[0-3])';
 const MINUTE = '[0-5]\\d';
 const MERIDIEM = `(?: ?| in the | at )([ap]m|(?<=the |at )${DAY_PERIOD})`;
-const AFTER_PREPOSITION = '(?<=(?:^| )(?:at|by|around|about|before) )';
+const AFTER_PREPOSITION_OR_DAY = `(?<=(?:^| )(?:at|by|around|about|before|(?:today|tomorrow|tonight|${WEEKDAY})(?: ${DAY_PERIOD})?) )`;
 
 function createTime(hourText = '', minuteText = '0', dayPeriod?: string): PhraseValue {
   const hour = Number(hourText);
@@ -63,11 +63,11 @@ export const TIME_RULES: PhraseRule[] = [
   defineClockRule(MEDIUM_CONFIDENCE, `(0\\d|1[3-9]|2[0-3]):(${MINUTE})`),
   defineClockRule(MEDIUM_CONFIDENCE, `(${HOUR}):(00|15|30|45)`),
   defineClockRule(LOW_CONFIDENCE, `(${HOUR_24})[:h](${MINUTE})`),
-  defineClockRule(LOW_CONFIDENCE, `${AFTER_PREPOSITION}(${HOUR_24})\\.([0-5][05])`),
-  defineClockRule(LOW_CONFIDENCE, `${AFTER_PREPOSITION}(${HOUR})(?: (${MINUTE}))?`),
+  defineClockRule(LOW_CONFIDENCE, `${AFTER_PREPOSITION_OR_DAY}(${HOUR_24})\\.([0-5][05])`),
+  defineClockRule(LOW_CONFIDENCE, `${AFTER_PREPOSITION_OR_DAY}(${HOUR})(?: (${MINUTE}))?`),
   defineClockRule(
     LOW_CONFIDENCE,
-    `${AFTER_PREPOSITION}(0\\d|1\\d|2[0-3]|\\d(?!00))(00|15|30|45)(?: hours)?`,
+    `${AFTER_PREPOSITION_OR_DAY}(0\\d|1\\d|2[0-3]|\\d(?!00))(00|15|30|45)(?: hours)?`,
   ),
 
   defineRule(MEDIUM_CONFIDENCE, '(?:12 )?(?:noon|midday)', () => createTime('12', '00', 'pm')),
@@ -93,9 +93,9 @@ export const TIME_RULES: PhraseRule[] = [
 
   defineRule(
     HIGH_CONFIDENCE,
-    '(in (?:about )?(?:(?:\\d{1,3}(?:\\.5)?|an?|half an|a couple(?: of)?) (?:hour|minute)s?|\\d{1,3}(?:h|hrs?|mins?)))',
+    '(in (?:about )?(?:an hour and a half|(?:\\d{1,3}(?:\\.5)?|an?|half an|a couple(?: of)?) (?:hour|minute)s?|\\d{1,3}(?:h|hrs?|m|mins?)))',
     ([expression = ''], { now }) => {
-      const date = casual.parseDate(expression, now);
+      const date = casual.parseDate(expression.replace('an hour and a half', '90 minutes'), now);
       if (!date) return null;
       const time = { hour: date.getHours(), minute: date.getMinutes(), is24Hour: true };
       return { day: toDayString(date), time };

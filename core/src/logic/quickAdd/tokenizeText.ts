@@ -16,7 +16,7 @@ const DOTTED_MERIDIEM = '(?:\\d[\\d:.]{0,4})?[apAP]\\.[mM]\\.';
 // A quotation is one token, and a word keeps its inner punctuation, so that no rule matches inside
 // a quoted title, a URL, a file name or a possessive.
 const TOKEN_PATTERN = new RegExp(
-  `${QUOTATION}|${DOTTED_MERIDIEM}|${WORD_EDGE}(?:[^\\s,;()—]*${WORD_EDGE})?|\\S`,
+  `${QUOTATION}|${DOTTED_MERIDIEM}|\\w+(?=@\\d)|${WORD_EDGE}(?:[^\\s,;()—]*${WORD_EDGE})?|\\S`,
   'g',
 );
 
@@ -44,16 +44,22 @@ function normalizeWord(source: string): string {
   return spelling ? word.replace(...spelling) : (toNumeral(word) ?? word);
 }
 
+/** The single token that two words form, as dictation writes "forty five", "p m" and "o clock". */
+function normalizeWordPair(source: string): string | undefined {
+  const words = source.toLowerCase();
+  return /^(?:[ap] m|o clock)$/.test(words) ? words.replace(' ', '') : toNumeral(words);
+}
+
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
   for (const { 0: source, index: start } of text.matchAll(TOKEN_PATTERN)) {
     const end = start + source.length;
     const previous = tokens.at(-1);
-    const numeral = previous && toNumeral(`${previous.source} ${source}`.toLowerCase());
-    if (numeral) {
+    const normalized = previous && normalizeWordPair(`${previous.source} ${source}`);
+    if (normalized) {
       Object.assign(previous, {
         source: text.slice(previous.start, end),
-        normalized: numeral,
+        normalized,
         end,
       });
     } else {
@@ -61,4 +67,13 @@ export function tokenizeText(text: string): Token[] {
     }
   }
   return tokens;
+}
+
+/** The normalized token at `index`, or an empty string outside the text. */
+export function getWord(tokens: readonly Token[], index: number): string {
+  return tokens[index]?.normalized ?? '';
+}
+
+export function startsInUpperCase(token: Token | undefined): boolean {
+  return /^[A-Z]/.test(token?.source ?? '');
 }

@@ -1,0 +1,111 @@
+import {
+  AMOUNT_WORDS,
+  CHANGE_VERBS,
+  CLAUSE_MARKERS,
+  DAY_NAME_MODIFIERS,
+  DESCRIPTION_MARKERS,
+  GOAL_WORDS,
+  MEDIA_VERBS,
+  NUMBER_LABELS,
+  PAST_VERBS,
+  PHRASAL_VERBS,
+  RECORDING_NOUNS,
+  SEPARATORS,
+} from './contextWords';
+import type { Phrase } from './findPhrases';
+import { HIGH_CONFIDENCE, LOW_CONFIDENCE, MEDIUM_CONFIDENCE } from './phraseRule';
+import { getWord, startsInUpperCase, type Token } from './tokenizeText';
+import { MONTH, WEEKDAY } from './vocabulary';
+
+type PhraseContext = {
+  phrase: Phrase;
+  tokens: readonly Token[];
+  phraseTokens: readonly Token[];
+  /** The normalized text of the phrase. */
+  words: string;
+  previousWord: string;
+  /** The first word of the title, which is usually its verb. */
+  verb: string;
+};
+
+const CALENDAR_NAME = new RegExp(`^(?:${WEEKDAY}|${MONTH})`);
+
+/** "Notes from Monday", "the 3pm", "decide on Friday", "photos taken on Sunday". */
+function isDescription({ phrase, tokens, words, previousWord }: PhraseContext): boolean {
+  // In "hand it in tomorrow" and "take vitamin A tomorrow", the previous word ends the task.
+  const followsTask =
+    (['in', 'that', 'through'].includes(previousWord) ||
+      tokens[phrase.startIndex - 1]?.source === 'A') &&
+    (phrase.hasPrefix || phrase.confidence > LOW_CONFIDENCE);
+  const isPlainDay = phrase.field === 'dueDate' && phrase.confidence < HIGH_CONFIDENCE;
+  return (
+    (DESCRIPTION_MARKERS.has(previousWord) && !followsTask) ||
+    (words.startsWith('from ') && phrase.field === 'dueDate') ||
+    (PHRASAL_VERBS.has(previousWord) && /^(?:on|at) /.test(words)) ||
+    (PAST_VERBS.has(previousWord) && isPlainDay && !/^(?:by|before) /.test(words))
+  );
+}
+
+/** "Black Friday", "Read USA Today", "Watch Gone in 60 Seconds", "Read Romans 8:15". */
+function isName({
+  phrase,
+  tokens,
+  phraseTokens,
+  words,
+  previousWord,
+  verb,
+}: PhraseContext): boolean {
+  const hasLowerCaseWord = tokens.some(({ source }) => /^[a-z]/.test(source));
+  const isPlainWeekday = phrase.confidence === MEDIUM_CONFIDENCE && /^\w+days?\b/.test(words);
+  if (isPlainWeekday && DAY_NAME_MODIFIERS.has(previousWord)) return true;
+  if (phraseTokens[0]?.source === 'SAT') return tokens.some(({ source }) => /[a-z]/.test(source));
+  if (!startsInUpperCase(tokens[phrase.startIndex - 1])) return false;
+
+  const isTitleCase = phraseTokens.some(
+    ({ source, normalized }) => /^[A-Z][a-z]/.test(source) && !CALENDAR_NAME.test(normalized),
+  );
+  if (isTitleCase) return MEDIA_VERBS.has(verb) || (phrase.startIndex > 1 && hasLowerCaseWord);
+  return (
+    (isPlainWeekday || /^\d+:\d+$/.test(words)) && /(?:watch|read|stream|memori[sz]e)$/.test(verb)
+  );
+}
+
+/** "Chapter 3/12", "2 by 4", "keep volume at 7", "trim clip at 1:30", "run 5k in 30 minutes". */
+function isQuantity({ phrase, tokens, words, previousWord, verb }: PhraseContext): boolean {
+  if (/^\d[\d:/]*[ap]?$/.test(words)) return NUMBER_LABELS.has(previousWord);
+  if (/^by [\d./]+$/.test(words) && phrase.confidence === LOW_CONFIDENCE) {
+    return CHANGE_VERBS.has(verb) || (phrase.field === 'dueTime' && /^\d+$/.test(previousWord));
+  }
+  if (/^(?:at|around) [\d.]+$/.test(words))
+    return AMOUNT_WORDS.has(verb) || AMOUNT_WORDS.has(previousWord);
+  if (/^at \d+:\d+$/.test(words)) {
+    return tokens
+      .slice(phrase.startIndex - 1)
+      .some(({ normalized }) => RECORDING_NOUNS.has(normalized));
+  }
+  return words.startsWith('in ') && tokens.some(({ normalized }) => GOAL_WORDS.has(normalized));
+}
+
+/** "Ask if they open on Sunday". */
+function isInSubordinateClause({ phrase, tokens }: PhraseContext): boolean {
+  for (let index = phrase.startIndex - 1; index >= 0; index -= 1) {
+    if (SEPARATORS.has(getWord(tokens, index))) return false;
+    const isProperNoun = index > 0 && startsInUpperCase(tokens[index]);
+    if (CLAUSE_MARKERS.has(getWord(tokens, index)) && !isProperNoun) return true;
+  }
+  return false;
+}
+
+/** True if the words before `phrase` show that it does not say when to do the task. */
+export function isPartOfTitle(phrase: Phrase, tokens: readonly Token[]): boolean {
+  const phraseTokens = tokens.slice(phrase.startIndex, phrase.endIndex);
+  const context = {
+    phrase,
+    tokens,
+    phraseTokens,
+    words: phraseTokens.map((token) => token.normalized).join(' '),
+    previousWord: getWord(tokens, phrase.startIndex - 1),
+    verb: getWord(tokens, 0),
+  };
+  return [isDescription, isName, isQuantity, isInSubordinateClause].some((check) => check(context));
+}
