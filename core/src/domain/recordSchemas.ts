@@ -47,6 +47,7 @@ export const RECORD_SCHEMAS: {
     movedFrom: v.nullable(daySchema),
     movedAt: v.nullable(safeIntegerSchema),
     moveCount: countSchema,
+    originalDueDate: v.nullable(daySchema),
     movePromptAnswered: v.boolean(),
     priority: v.picklist(PRIORITIES),
     status: v.picklist(TASK_STATUSES),

@@ -28,6 +28,8 @@ export type Task = SyncedRecord & {
   movedFrom: DayString | null;
   movedAt: Timestamp | null;
   moveCount: number;
+  /** The due date before the first move. A repeat counts from it. */
+  originalDueDate: DayString | null;
   /** True once the evening review has asked about this frequently moved task. */
   movePromptAnswered: boolean;
   priority: Priority;
@@ -74,6 +76,7 @@ export const EMPTY_TASK_CONTENT = {
   movedFrom: null,
   movedAt: null,
   moveCount: 0,
+  originalDueDate: null,
   movePromptAnswered: false,
   priority: 'none',
   order: 0,
