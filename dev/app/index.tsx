@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { createBrowserServices } from './createBrowserServices';
+import { keepFocusAfterSend } from './keepFocusAfterSend';
 import { findPanelContainer, MIN_WORKBENCH_WIDTH, Workbench } from './panel/Workbench';
 import './phoneParity.css';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
@@ -14,6 +15,7 @@ function registerApp(): void {
   // A phone detaches inactive tabs by default. A browser needs this to do the same.
   enableScreens();
   suppressClickAfterDrag();
+  keepFocusAfterSend();
 
   const runtime = createRuntime(createBrowserServices());
   void runtime.records.load();

@@ -4,7 +4,7 @@ import { getLastWeekDay, shiftDay, toLocalDate } from '../days';
 
 export type ReviewPeriod = Pick<Review, 'kind' | 'periodStart' | 'periodEnd'>;
 
-const EVENING_START_TIME: TimeString = '18:00';
+export const EVENING_START_TIME: TimeString = '18:00';
 export const EVENING_END_TIME: TimeString = '05:00';
 
 const DAYS_FROM_MONDAY_TO_SUNDAY = 6;
@@ -41,4 +41,8 @@ export function listDuePeriods(today: DayString, time: TimeString): ReviewPeriod
 /** The day that a review calls tomorrow. Before 05:00 it is the day that has just started. */
 export function getCarryDay(today: DayString, time: TimeString): DayString {
   return time < EVENING_END_TIME ? today : shiftDay(today, 1);
+}
+
+export function isPeriodDue(period: ReviewPeriod, today: DayString, time: TimeString): boolean {
+  return listDuePeriods(today, time).map(getReviewId).includes(getReviewId(period));
 }

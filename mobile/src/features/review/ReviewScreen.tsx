@@ -1,7 +1,81 @@
-// TODO: scaffold, replaced by the feature's implementation.
-import type { ReactNode } from 'react';
+import {
+  listCompletedTasks,
+  listMovedTasks,
+  listUnfinishedTasks,
+} from '@dayfern/core/logic/reviews/reviewGroups';
+import {
+  createReviewPeriod,
+  getReviewId,
+  isPeriodDue,
+  type ReviewPeriod,
+} from '@dayfern/core/logic/reviews/reviewPeriods';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useClock, useDateFormatter } from '../../store/hooks';
+import { selectAllTasks } from '../../store/records/selectors';
+import { markReviewSeen } from '../../store/review/reviewOffers';
+import { useRuntime } from '../../store/runtime';
+import { describeReviewPeriod, reviewStrings } from '../../strings/review';
 import { Screen } from '../../ui/Screen';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { spacing } from '../../ui/theme';
+import { HistoryLoader } from '../history/HistoryLoader';
+import type { StackParams } from '../routes';
+import { useDoneTaskIds, useOpenTaskIds } from '../task/displayedTasks';
+import { TaskFlatList, type TaskListItem } from '../task/TaskFlatList';
+import { CarryButton } from './CarryButton';
+import { MovePromptCard } from './MovePromptCard';
+import { ReviewNote } from './ReviewNote';
+
+function buildSection(title: string, taskIds: readonly string[]): TaskListItem[] {
+  if (taskIds.length === 0) return [];
+  return [{ key: title, element: <SectionHeader title={title} /> }, ...taskIds];
+}
+
+function useRoutePeriod(): ReviewPeriod {
+  const { kind, periodStart } = useRoute<RouteProp<StackParams, 'Review'>>().params;
+  return useMemo(() => createReviewPeriod(kind, periodStart), [kind, periodStart]);
+}
 
 export function ReviewScreen(): ReactNode {
-  return <Screen title="Review">{null}</Screen>;
+  const runtime = useRuntime();
+  const dates = useDateFormatter();
+  const period = useRoutePeriod();
+  const isDue = useClock(({ today, time }) => isPeriodDue(period, today, time));
+  const completedIds = useDoneTaskIds((state) => listCompletedTasks(selectAllTasks(state), period));
+  const movedIds = useOpenTaskIds((tasks) => listMovedTasks(tasks, period));
+  const unfinishedIds = useOpenTaskIds((tasks) => listUnfinishedTasks(tasks, period));
+
+  useEffect(() => markReviewSeen(runtime, period), [runtime, period]);
+
+  const hasOpenTasks = movedIds.length + unfinishedIds.length > 0;
+  const items = [
+    ...buildSection(reviewStrings.done, completedIds),
+    ...buildSection(reviewStrings.moved, movedIds),
+    ...buildSection(reviewStrings.stillOpen, unfinishedIds),
+  ];
+
+  return (
+    <Screen
+      key={getReviewId(period)}
+      title={reviewStrings.titles[period.kind]}
+      subtitle={describeReviewPeriod(period, dates)}
+      footer={isDue && hasOpenTasks && <CarryButton period={period} />}
+    >
+      <TaskFlatList
+        items={items}
+        emptyMessage={isDue ? reviewStrings.empty[period.kind] : undefined}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ReviewNote period={period} canAskLisa={isDue && items.length > 0} />
+            {isDue && period.kind === 'evening' && <MovePromptCard />}
+            {!isDue && <HistoryLoader />}
+          </View>
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.sm, paddingBottom: spacing.sm } });

@@ -1,31 +1,19 @@
 import { joinWallClock } from '@dayfern/core/logic/days';
-import {
-  changeDueDate,
-  changeDueTime,
-  type Schedule,
-} from '@dayfern/core/logic/tasks/rescheduleTask';
 import type { TaskDraft } from '@dayfern/core/logic/tasks/taskDraft';
 import { findTaskList } from '@dayfern/core/logic/tasks/views';
 import Bell from 'lucide-react-native/icons/bell';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Clock from 'lucide-react-native/icons/clock';
 import List from 'lucide-react-native/icons/list';
-import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useClock, useDateFormatter, useRecords, useToday } from '../../store/hooks';
+import { useClock, useDateFormatter, useRecords } from '../../store/hooks';
 import { useRuntime } from '../../store/runtime';
 import { commonStrings } from '../../strings/common';
-import { describeRepeat } from '../../strings/repeat';
 import { scheduleStrings } from '../../strings/task';
 import { FormCard, FormRow } from '../../ui/FormCard';
 import { useNotificationPermission } from '../reminders/useNotificationPermission';
 import { chooseList } from '../schedule/chooseList';
 import { chooseReminder } from '../schedule/chooseReminder';
-import { chooseRepeat } from '../schedule/chooseRepeat';
-import { chooseDay, chooseTime } from '../schedule/dayAndTimeMenus';
-
-type RowProps = { schedule: Schedule; onChange: (schedule: Schedule) => void };
+import { DayRow, RepeatRow, TimeRow, type ScheduleRowProps } from '../schedule/ScheduleRows';
 
 function ListRow({
   listId,
@@ -52,34 +40,7 @@ function ListRow({
   );
 }
 
-function DayRow({ schedule, onChange }: RowProps): ReactNode {
-  const runtime = useRuntime();
-  const dates = useDateFormatter();
-
-  async function editDay(): Promise<void> {
-    const dueDate = await chooseDay(runtime, schedule.dueDate);
-    if (dueDate !== undefined) onChange(changeDueDate(schedule, dueDate));
-  }
-
-  const value = schedule.dueDate ? dates.formatRelativeDay(schedule.dueDate) : commonStrings.none;
-  return <FormRow icon={Calendar} label={scheduleStrings.day} value={value} onPress={editDay} />;
-}
-
-function TimeRow({ schedule, onChange }: RowProps): ReactNode {
-  const runtime = useRuntime();
-  const dates = useDateFormatter();
-  const today = useToday();
-
-  async function editTime(): Promise<void> {
-    const dueTime = await chooseTime(runtime, schedule.dueTime);
-    if (dueTime !== undefined) onChange(changeDueTime(schedule, dueTime, today));
-  }
-
-  const value = schedule.dueTime ? dates.formatTime(schedule.dueTime) : commonStrings.none;
-  return <FormRow icon={Clock} label={scheduleStrings.time} value={value} onPress={editTime} />;
-}
-
-function ReminderRow({ schedule, onChange }: RowProps): ReactNode {
+function ReminderRow({ schedule, onChange }: ScheduleRowProps): ReactNode {
   const runtime = useRuntime();
   const dates = useDateFormatter();
   const now = useClock(({ today, time }) => joinWallClock(today, time));
@@ -103,24 +64,6 @@ function ReminderRow({ schedule, onChange }: RowProps): ReactNode {
         };
   return (
     <FormRow icon={Bell} label={scheduleStrings.reminder} {...details} onPress={editReminder} />
-  );
-}
-
-function RepeatRow({ schedule, onChange }: RowProps): ReactNode {
-  const runtime = useRuntime();
-  const dates = useDateFormatter();
-  const today = useToday();
-
-  async function editRepeat(): Promise<void> {
-    const dueDate = schedule.dueDate ?? today;
-    const repeat = await chooseRepeat(runtime, schedule.repeat, dueDate);
-    if (repeat !== undefined)
-      onChange(repeat ? { ...schedule, dueDate, repeat } : { ...schedule, repeat });
-  }
-
-  const value = schedule.repeat ? describeRepeat(schedule.repeat, dates) : scheduleStrings.never;
-  return (
-    <FormRow icon={Repeat} label={scheduleStrings.repeat} value={value} onPress={editRepeat} />
   );
 }
 

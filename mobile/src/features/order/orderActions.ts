@@ -1,0 +1,33 @@
+import type { Task } from '@dayfern/core/domain/task';
+import { permuteOrderValues } from '@dayfern/core/logic/order/suggestedOrder';
+import { resolveSharedIds, toSharedTasks } from '@dayfern/core/logic/sharedTasks';
+import { suggestOrderCallable } from '@dayfern/core/ports/companion';
+import { askCompanion } from '../../store/companion/askCompanion';
+import type { Undo } from '../../store/records/recordStore';
+import { selectTodayTasks } from '../../store/records/selectors';
+import type { Runtime } from '../../store/runtime';
+
+type OrderSuggestion = { taskIds: string[]; reason: string };
+
+function listTodayTasks({ records, clock }: Runtime): readonly Task[] {
+  return selectTodayTasks(records.state.getState(), clock.state.getState().today);
+}
+
+export async function fetchOrderSuggestion(
+  runtime: Runtime,
+  signal: AbortSignal,
+): Promise<OrderSuggestion> {
+  const tasks = listTodayTasks(runtime);
+  const reply = await askCompanion(
+    runtime,
+    suggestOrderCallable,
+    { tasks: toSharedTasks(tasks) },
+    signal,
+  );
+  return { taskIds: resolveSharedIds(tasks, reply.taskIds), reason: reply.reason };
+}
+
+/** Reorders the tasks that are on Today now, which may differ from those that Lisa saw. */
+export function applySuggestedOrder(runtime: Runtime, taskIds: readonly string[]): Undo {
+  return runtime.records.save({ tasks: permuteOrderValues(listTodayTasks(runtime), taskIds) });
+}
