@@ -1,3 +1,4 @@
+import { MAX_CAPTURE_LINE_COUNT } from '../../domain/captureJob';
 import type { QuickAddField } from '../quickAdd/parseQuickAdd';
 
 const LINE_BREAK = /[\n\r\u2028\u2029]/;
@@ -16,15 +17,20 @@ export function splitTaskLines(text: string): string[] {
 export type TypedLine = { text: string; ignoredFields: readonly QuickAddField[] };
 
 /**
- * Splits the edited `text`. An unchanged line keeps its object even if its index changes, and a
- * line that is edited in place keeps its `ignoredFields`.
+ * The first MAX_CAPTURE_LINE_COUNT lines of the edited `text`. Only a new or changed line is passed
+ * to `parseLine`. A line keeps its `ignoredFields` when it moves or is edited in place.
  */
-export function updateTypedLines(previousLines: readonly TypedLine[], text: string): TypedLine[] {
-  const lineTexts = splitTaskLines(text);
+export function updateTypedLines<Line extends TypedLine>(
+  previousLines: readonly Line[],
+  text: string,
+  parseLine: (line: TypedLine) => Line,
+): Line[] {
+  const lineTexts = splitTaskLines(text).slice(0, MAX_CAPTURE_LINE_COUNT);
   const hasSameLineCount = lineTexts.length === previousLines.length;
   return lineTexts.map((lineText, index) => {
     const lineAtIndex = hasSameLineCount ? previousLines[index] : undefined;
     const unchangedLine = [lineAtIndex, ...previousLines].find((line) => line?.text === lineText);
-    return unchangedLine ?? { text: lineText, ignoredFields: lineAtIndex?.ignoredFields ?? [] };
+    const ignoredFields = lineAtIndex?.ignoredFields ?? [];
+    return unchangedLine ?? parseLine({ text: lineText, ignoredFields });
   });
 }

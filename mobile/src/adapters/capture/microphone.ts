@@ -6,6 +6,7 @@ import {
   useAudioRecorder,
   type AudioRecorder,
 } from 'expo-audio';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo } from 'react';
 import { AppState } from 'react-native';
 
@@ -43,6 +44,8 @@ export function createVoiceRecorder(recorder: AudioRecorder): VoiceRecorder {
 }
 
 function useRecorder(): VoiceRecorder {
+  // The screen's auto-lock would send the app to the background and end the recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const recorder = useAudioRecorder({
     ...RecordingPresets.HIGH_QUALITY,
     ...SPEECH_FORMAT,

@@ -34,12 +34,18 @@ export function updateCaptureJob(
   });
 }
 
+/** Never rejects: a file that cannot be deleted now is deleted at the next launch. */
 export async function deleteOrphanedFiles(runtime: Runtime): Promise<void> {
   const { captureFiles } = runtime.services;
-  const fileNames = await captureFiles.listFileNames();
-  const jobs = await getCaptureJobs(runtime).read();
-  for (const fileName of fileNames) {
-    if (!jobs.some((job) => job.localFileUri === fileName)) await captureFiles.deleteFile(fileName);
+  try {
+    const fileNames = await captureFiles.listFileNames();
+    const jobs = await getCaptureJobs(runtime).read();
+    for (const fileName of fileNames) {
+      if (!jobs.some((job) => job.localFileUri === fileName))
+        await captureFiles.deleteFile(fileName);
+    }
+  } catch (error) {
+    console.warn('Failed to delete orphaned capture files', error);
   }
 }
 

@@ -1,8 +1,8 @@
 import type { CaptureJobInput } from '@dayfern/core/domain/captureJob';
 import { createCandidateDrafts, parseSharedText } from '@dayfern/core/logic/capture/candidates';
+import { createSerialRunner } from '@dayfern/core/logic/serialRunner';
 import { definePerRuntime, type Runtime } from '../runtime';
 import { addCaptureJob, listUnfinishedJobs, recoverCaptureJobs } from './captureJobs';
-import { createSerialRunner } from './serialRunner';
 
 type PreparedShare = { input: CaptureJobInput; temporaryUri?: string };
 

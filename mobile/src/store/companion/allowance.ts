@@ -1,5 +1,7 @@
 import { hasPlus } from '@dayfern/core/domain/account';
 import { countRemainingUses, getPlanLimits, type AiFeature } from '@dayfern/core/domain/planLimits';
+import { CallError } from '@dayfern/core/ports/callable';
+import type { CompanionErrorCode } from '@dayfern/core/ports/companion';
 import { getServerStateCache } from '../account/serverClient';
 import type { Runtime } from '../runtime';
 
@@ -15,4 +17,12 @@ export async function readAllowance(runtime: Runtime, feature: AiFeature): Promi
     isInPlan: getPlanLimits(account, now).dailyUses[feature] > 0,
     isPlus: hasPlus(account, now),
   };
+}
+
+/** Rejects with the refusal that the server would send. */
+export async function requireAllowance(runtime: Runtime, feature: AiFeature): Promise<void> {
+  const { hasUse, isInPlan } = await readAllowance(runtime, feature);
+  if (hasUse) return;
+  const code = isInPlan ? 'dailyLimitReached' : 'plusRequired';
+  throw new CallError<CompanionErrorCode>(code, `No ${feature} use is left today`);
 }
