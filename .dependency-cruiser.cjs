@@ -33,7 +33,7 @@ module.exports = {
       path: '^mobile/src/app/',
     }),
     forbidImports('only-the-app-entry-imports-adapters', '^mobile/src/(?!adapters/)', {
-      path: '^mobile/src/adapters/',
+      path: '^mobile/(src/adapters|widgets)/',
     }),
     forbidImports(
       'only-the-server-entry-imports-adapters',

@@ -54,7 +54,7 @@ export default defineConfig(
     rules: { 'no-restricted-globals': ['error', ...BROWSER_ONLY_GLOBALS] },
   },
   {
-    files: ['**/*.cjs'],
+    files: ['**/*.cjs', 'dev/app/index.{ts,tsx}'],
     languageOptions: { globals: { __dirname: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -2,6 +2,7 @@ import { memoizeAsync } from '@dayfern/core/logic/memoize';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { createPhoneServices } from './src/adapters/createPhoneServices';
+import { reloadOnTimeZoneChange } from './src/adapters/reloadOnTimeZoneChange';
 import { App } from './src/app/App';
 import { createRuntime } from './src/store/runtime';
 
@@ -12,5 +13,6 @@ const loadServer = memoizeAsync(async () => {
 
 const runtime = createRuntime(createPhoneServices(loadServer));
 void runtime.records.load();
+reloadOnTimeZoneChange(runtime);
 
 registerRootComponent(() => createElement(App, { runtime }));

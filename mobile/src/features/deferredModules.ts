@@ -14,6 +14,7 @@ export { ListsScreen } from './lists/ListsScreen';
 export { MemoryScreen } from './memory/MemoryScreen';
 export { SuggestOrderPill } from './order/SuggestOrderPill';
 export { PrivacyScreen } from './privacy/PrivacyScreen';
+export { ReminderPermissionCard } from './reminders/ReminderPermissionCard';
 export { ReviewOfferCard } from './review/ReviewOfferCard';
 export { ReviewScreen } from './review/ReviewScreen';
 export { ReviewsScreen } from './review/ReviewsScreen';

@@ -1,6 +1,7 @@
+import type { Repeat } from '../../domain/repeat';
 import type { Task } from '../../domain/task';
 import type { DayString, Timestamp } from '../../domain/time';
-import { toDayString } from '../days';
+import { getLaterDay, toDayString } from '../days';
 import { STEP_GROUP_PREFIX } from '../records/fieldGroups';
 import { shiftReminder } from '../tasks/rescheduleTask';
 import { createTombstone } from '../tasks/tombstones';
@@ -17,25 +18,34 @@ function getSuccessorId(task: Task): string {
   return `${getSeriesId(task)}_${task.seriesIndex + 1}`;
 }
 
-function omitRemovedStepStamps(task: Task): Task['stamps'] {
+/** Leaves out the stamps of this occurrence's own status and of its removed steps. */
+function pickInheritedStamps(task: Task): Task['stamps'] {
+  const { done, deleted, ...contentStamps } = task.stamps;
   const stepGroups = new Set(task.steps.map((step) => STEP_GROUP_PREFIX + step.id));
   return Object.fromEntries(
-    Object.entries(task.stamps).filter(
+    Object.entries(contentStamps).filter(
       ([group]) => !group.startsWith(STEP_GROUP_PREFIX) || stepGroups.has(group),
     ),
   );
+}
+
+function findNextDueDate(task: Task, repeat: Repeat, today: DayString): DayString {
+  const dueDate = task.dueDate ?? today;
+  if (repeat.afterCompletion || repeat.unit === 'day') return nextDueDate(repeat, dueDate, today);
+  // A calendar rule counts from the scheduled day, so moving one occurrence does not move the series.
+  return nextDueDate(repeat, task.originalDueDate ?? dueDate, getLaterDay(dueDate, today));
 }
 
 /** Moves `task` to its next occurrence, with its reminder and with its steps unticked. */
 function advanceOccurrence(task: Task, today: DayString): Task {
   if (task.repeat === null) return task;
 
-  const previousDueDate = task.dueDate ?? today;
-  const dueDate = nextDueDate(task.repeat, previousDueDate, today);
+  const dueDate = findNextDueDate(task, task.repeat, today);
   return {
     ...task,
     dueDate,
-    reminderAt: shiftReminder(task.reminderAt, previousDueDate, dueDate),
+    reminderAt: shiftReminder(task.reminderAt, task.dueDate ?? today, dueDate),
+    originalDueDate: null,
     movedFrom: null,
     movedAt: null,
     moveCount: 0,
@@ -46,10 +56,7 @@ function advanceOccurrence(task: Task, today: DayString): Task {
 
 /** Counts from the due date when that is ahead, so a skip always moves the task later. */
 export function skipOccurrence(task: Task, today: DayString): Task {
-  return advanceOccurrence(
-    task,
-    task.dueDate !== null && task.dueDate > today ? task.dueDate : today,
-  );
+  return advanceOccurrence(task, getLaterDay(task.dueDate ?? today, today));
 }
 
 /**
@@ -64,7 +71,7 @@ function createSuccessor(task: Task, completedOn: DayString, now: Timestamp): Ta
     seriesIndex: task.seriesIndex + 1,
     createdAt: now,
     updatedAt: now,
-    stamps: omitRemovedStepStamps(task),
+    stamps: pickInheritedStamps(task),
   };
 }
 

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { Task } from '../../domain/task';
 import type { DayString, Timestamp, TimeString, WallClockString } from '../../domain/time';
 import {
@@ -59,11 +60,25 @@ export function changeDueTime(
   };
 }
 
+function describeMove(task: Task, now: Timestamp): Partial<Task> {
+  return {
+    originalDueDate: task.originalDueDate ?? task.dueDate,
+    movedFrom: task.dueDate,
+    movedAt: now,
+    moveCount: task.moveCount + 1,
+  };
+}
+
 /** Applies `changes` and, if the task left a day, records that day and `now` for reviews. */
 export function applyTaskChanges(task: Task, changes: Partial<Task>, now: Timestamp): Task {
   const edited = { ...task, ...changes };
-  if (task.dueDate === null || edited.dueDate === task.dueDate) return edited;
-  return { ...edited, movedFrom: task.dueDate, movedAt: now, moveCount: task.moveCount + 1 };
+  const hasMoved = task.dueDate !== null && edited.dueDate !== task.dueDate;
+  const hasNewRule = !isEqual(edited.repeat, task.repeat);
+  return {
+    ...edited,
+    ...(hasMoved && describeMove(task, now)),
+    ...(hasNewRule && { originalDueDate: null }),
+  };
 }
 
 export function rescheduleTask(task: Task, dueDate: DayString | null, now: Timestamp): Task {

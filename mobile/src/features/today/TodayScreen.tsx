@@ -25,6 +25,7 @@ import { ReorderableTaskList } from './ReorderableTaskList';
 const AccountNotice = createDeferredComponent((modules) => modules.AccountNotice);
 const CaptureJobsCard = createDeferredComponent((modules) => modules.CaptureJobsCard);
 const FreshStartCard = createDeferredComponent((modules) => modules.FreshStartCard);
+const ReminderPermissionCard = createDeferredComponent((modules) => modules.ReminderPermissionCard);
 const ReviewOfferCard = createDeferredComponent((modules) => modules.ReviewOfferCard);
 const SuggestOrderPill = createDeferredComponent((modules) => modules.SuggestOrderPill);
 const SyncNotice = createDeferredComponent((modules) => modules.SyncNotice);
@@ -36,6 +37,7 @@ function ListHeader({ openTaskIds }: { openTaskIds: readonly string[] }): ReactN
       <MorningCard openTaskIds={openTaskIds} />
       <AccountNotice />
       <SyncNotice />
+      <ReminderPermissionCard />
       <CaptureJobsCard />
       <FreshStartCard />
       <ReviewOfferCard />
