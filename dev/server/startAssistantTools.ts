@@ -1,7 +1,13 @@
-// TODO: scaffold, replaced by the feature's implementation.
 import { Router } from 'express';
+import { getAssistantStatus } from '../assistant/assistantStatus';
 import type { BackendOptions, ToolService } from './backendOptions';
 
 export async function startAssistantTools(_options: BackendOptions): Promise<ToolService> {
-  return { router: Router() };
+  const { assistant, speech } = getAssistantStatus(process.env);
+  console.log(`Lisa       ${assistant}`);
+  console.log(`Voice      ${speech}`);
+
+  const router = Router();
+  router.get('/assistant', (_request, response) => response.json(getAssistantStatus(process.env)));
+  return { router };
 }

@@ -25,6 +25,9 @@ const STATUS_BY_ERROR_CODE: Record<string, FunctionsErrorCode> = {
   internal: 'internal',
 };
 
+/** Failures that the operator can act on. Their messages contain no user text. */
+const LOGGED_ERROR_CODES = ['notConfigured', 'modelFailed', 'serviceBusy', 'timeout'];
+
 function toIncomingCall({ auth, data, rawRequest }: CallableRequest): IncomingCall {
   // Google's front end appends the caller's address. Earlier entries come from the caller.
   const forwardedAddress = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
@@ -48,7 +51,7 @@ function toHttpsError(functionName: string, error: unknown): HttpsError {
     logUnexpectedError(functionName, error);
     return new HttpsError('internal', `${functionName} failed`, { code: 'internal' });
   }
-  if (error.code === 'notConfigured') logger.error(error.message);
+  if (LOGGED_ERROR_CODES.includes(error.code)) logger.warn(`${functionName}: ${error.message}`);
   return new HttpsError(STATUS_BY_ERROR_CODE[error.code] ?? 'failed-precondition', error.message, {
     ...error.details,
     code: error.code,

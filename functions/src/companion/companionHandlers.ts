@@ -1,5 +1,29 @@
-// TODO: scaffold, replaced by the feature's implementation.
-import type { Handler } from '../callable/runHandler';
-import type { ServerServices } from '../serverServices';
+import { refundAbandonedRequestsCallable } from '@dayfern/core/ports/companion';
+import { defineHandler, type CallContext, type Handler } from '../callable/runHandler';
+import { refundAbandonedUses } from '../usage/usageTransactions';
+import { extractFromImageHandler, transcribeVoiceHandler } from './captureHandlers';
+import type { CompanionServices } from './companionServices';
+import {
+  chatHandler,
+  generateReviewHandler,
+  splitTaskHandler,
+  suggestOrderHandler,
+} from './planningHandlers';
 
-export const companionHandlers: Handler<ServerServices>[] = [];
+const refundAbandonedRequestsHandler = defineHandler(
+  refundAbandonedRequestsCallable,
+  async ({ requestIds }, { uid, services }: CallContext<CompanionServices>) => ({
+    reply: null,
+    account: await refundAbandonedUses(services, uid, requestIds),
+  }),
+);
+
+export const companionHandlers: Handler<CompanionServices>[] = [
+  transcribeVoiceHandler,
+  extractFromImageHandler,
+  suggestOrderHandler,
+  chatHandler,
+  generateReviewHandler,
+  splitTaskHandler,
+  refundAbandonedRequestsHandler,
+];
