@@ -22,7 +22,7 @@ export function isReviewSeen(
   return periodStart <= (seenReviews[kind] ?? '');
 }
 
-export function isReviewInPlan(kind: ReviewKind, isPlus: boolean): boolean {
+function isReviewInPlan(kind: ReviewKind, isPlus: boolean): boolean {
   return kind === 'evening' || isPlus;
 }
 

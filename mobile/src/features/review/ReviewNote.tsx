@@ -55,7 +55,7 @@ export function ReviewNote({
 
   const noteText = review?.noteText ?? '';
   const hasNote = noteText !== '';
-  const canReplaceNote = !review?.edited && remainingUses > 0;
+  const offersLisa = canAskLisa && !review?.edited && (!hasNote || remainingUses > 0);
 
   return (
     <>
@@ -64,7 +64,7 @@ export function ReviewNote({
           {hasNote ? noteText : reviewNoteStrings.invitations[period.kind]}
         </Text>
         <PillRow>
-          {canAskLisa && (!hasNote || canReplaceNote) && (
+          {offersLisa && (
             <Pill
               isFilled={!hasNote}
               icon={Sparkles}

@@ -66,7 +66,6 @@ export async function requestChatReply(
     },
     device.getNow(),
   );
-  const wasCleared = history.state.getState().messages.at(-1) !== messages.at(-1);
-  if (!signal.aborted && !wasCleared) history.appendMessage(reply);
+  if (!signal.aborted) history.appendMessage(reply);
   return reply;
 }

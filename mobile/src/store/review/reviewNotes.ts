@@ -43,9 +43,8 @@ function saveReview(
   records.save({ reviews: [{ ...review, ...changes }] }, now);
 }
 
-/** An empty `noteText` removes the note, after which Lisa may write one again. */
 export function saveEditedNote(runtime: Runtime, period: ReviewPeriod, noteText: string): void {
-  saveReview(runtime, period, { noteText, edited: noteText !== '' });
+  saveReview(runtime, period, { noteText, edited: true });
 }
 
 /** Asks Lisa for the note. It is discarded if `signal` has aborted or the user has edited the note. */
