@@ -1,7 +1,8 @@
 import type { RecordMaps } from '@dayfern/core/domain/collections';
+import type { SyncedRecord } from '@dayfern/core/domain/syncedRecord';
 import type { Task } from '@dayfern/core/domain/task';
 
-/** `tasks` holds the active tasks: those that are open or changed recently. */
+/** `tasks` holds the active tasks: open, restorable, or completed in the last 15 days. */
 export type RecordState = RecordMaps & {
   loadStatus: 'loading' | 'ready' | 'readFailed' | 'newerFormat';
   /** Archived tasks, disjoint from `tasks`. Complete only when `isHistoryLoaded`. */
@@ -19,3 +20,16 @@ export const INITIAL_RECORD_STATE: RecordState = {
   historyTasks: new Map(),
   isHistoryLoaded: false,
 };
+
+/** Returns `map` itself when nothing changes, so that memoized selectors keep their results. */
+export function updateRecordMap<Item extends SyncedRecord>(
+  map: ReadonlyMap<string, Item>,
+  changedRecords: readonly Item[],
+  removedRecords: readonly Item[] = [],
+): ReadonlyMap<string, Item> {
+  if (changedRecords.length === 0 && removedRecords.length === 0) return map;
+  const nextMap = new Map(map);
+  for (const record of changedRecords) nextMap.set(record.id, record);
+  for (const record of removedRecords) nextMap.delete(record.id);
+  return nextMap;
+}

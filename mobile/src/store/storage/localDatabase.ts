@@ -30,7 +30,7 @@ export interface LocalDatabase {
   readRows<Item>(
     keys: readonly string[],
     decodeRow: RowDecoder<Item>,
-  ): Promise<DecodedRows<Item>[]>;
+  ): Promise<(DecodedRows<Item> | undefined)[]>;
   writeRows(key: string, getRows: () => readonly unknown[], order: WriteOrder): void;
   removeValues(keys: readonly string[]): void;
   /** Resolves once every write queued so far is stored. Rejects if one fails; it stays queued. */
@@ -108,10 +108,7 @@ export function createLocalDatabase(keyValueStorage: KeyValueStorage): LocalData
       const text = encodeValue(value);
       writeText(key, () => text, 'inOrder');
     },
-    async readRows(keys, decodeRow) {
-      const results = await readDecoded(keys, (text) => decodeRows(text, decodeRow));
-      return results.map((result) => result ?? { items: [], isDamaged: false });
-    },
+    readRows: (keys, decodeRow) => readDecoded(keys, (text) => decodeRows(text, decodeRow)),
     writeRows: (key, getRows, order) => writeText(key, () => encodeRows(getRows()), order),
     removeValues: queue.enqueueRemoval,
     flush: queue.flush,
