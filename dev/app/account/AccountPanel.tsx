@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
+import { MailboxPanel } from './MailboxPanel';
 import { TestStorePanel } from './TestStorePanel';
 
 export function AccountPanel(): ReactNode {
-  return <TestStorePanel />;
+  return (
+    <>
+      <MailboxPanel />
+      <TestStorePanel />
+    </>
+  );
 }

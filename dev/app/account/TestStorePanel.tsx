@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StoreAction, Subscription } from '../../testStore/subscription';
 import { PanelSection } from '../panel/PanelSection';
 import { useToolsResource } from '../panel/useToolsResource';
-import { changeSubscription, getCustomerPath, setPaymentCancelled } from './testStoreBilling';
+import { browserBilling, getBrowserCustomerId } from './browserBilling';
 
 const ACTION_BUTTONS: { action: StoreAction; label: string }[] = [
   { action: 'expire', label: 'Expire' },
@@ -21,7 +21,10 @@ function describeSubscription({ status, expiresDate }: Subscription): string {
 }
 
 export function TestStorePanel(): ReactNode {
-  const subscription = useToolsResource<Subscription | null>(`${getCustomerPath()}/subscription`);
+  const { changeSubscription, setPaymentCancelled } = browserBilling;
+  const subscription = useToolsResource<Subscription | null>(
+    `/test-store/${getBrowserCustomerId()}/subscription`,
+  );
   const isSubscribed = subscription?.status === 'active' || subscription?.status === 'cancelled';
   return (
     <PanelSection title="Test store">

@@ -1,6 +1,6 @@
 import type { AccountServices } from '@dayfern/core/ports/accountServices';
-import { testStoreBilling } from './testStoreBilling';
+import { browserBilling } from './browserBilling';
 
 export function createBrowserAccountServices(): AccountServices {
-  return { billing: testStoreBilling };
+  return { billing: browserBilling };
 }

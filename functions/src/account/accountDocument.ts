@@ -1,15 +1,19 @@
 import { GUEST_ACCOUNT_STATUS, type AccountStatus } from '@dayfern/core/domain/account';
 import { CallError } from '@dayfern/core/ports/callable';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 /** `users/{uid}`. Only the server writes it. Update it, never set it: it must not outlive deletion. */
 export function getAccountReference(firestore: Firestore, uid: string): DocumentReference {
   return firestore.collection('users').doc(uid);
 }
 
+export function getDeletionMarkers(firestore: Firestore): CollectionReference {
+  return firestore.collection('deletedAccounts');
+}
+
 /** Marks a deleted uid. Tokens outlive accounts, and must not be able to re-create one. */
 export function getDeletionMarkerReference(firestore: Firestore, uid: string): DocumentReference {
-  return firestore.collection('deletedAccounts').doc(uid);
+  return getDeletionMarkers(firestore).doc(uid);
 }
 
 /** Drops the fields of the account document that stay on the server. */

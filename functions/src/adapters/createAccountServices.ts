@@ -5,7 +5,9 @@ import type { ProductSettings } from '../billing/verifiedPurchase';
 import { verifyAppStoreReceipt } from './appStoreReceipts';
 import { createServerServices } from './firebaseAdmin';
 import { verifyGooglePlayReceipt } from './googlePlayReceipts';
+import { createSmtpMailer } from './smtpMailer';
 
+const DEFAULT_DAILY_CODE_LIMIT_PER_IP = 50;
 const APPLE_ROOT_CA_G3_FINGERPRINT =
   '63:34:3A:BF:B8:9A:6A:03:EB:B5:7E:9B:3F:5F:A7:BE:7C:4F:5C:75:6F:30:17:B3:A8:C4:88:C3:65:3E:91:79';
 const GOOGLE_PLAY_API_URL = 'https://androidpublisher.googleapis.com';
@@ -22,6 +24,13 @@ export function createAccountServices(): AccountServerServices {
   const googleAuth = new GoogleAuth({ scopes: GOOGLE_PLAY_SCOPE });
   return {
     ...createServerServices(),
+    dailyCodeLimitPerIp:
+      Number(process.env.CODE_DAILY_LIMIT_PER_IP) || DEFAULT_DAILY_CODE_LIMIT_PER_IP,
+    mailer: createSmtpMailer(() => ({
+      url: requireSetting('SMTP_URL', process.env.SMTP_URL),
+      from: requireSetting('MAIL_FROM', process.env.MAIL_FROM),
+      requiresTls: true,
+    })),
     receiptVerifiers: {
       appStore: async (token) =>
         verifyAppStoreReceipt(token, {

@@ -68,3 +68,25 @@ export async function recordPurchase(
     transaction.set(reference, { ownerUid, expiresAt, attestedAt } satisfies PurchaseDocument);
   });
 }
+
+/** Sets the owner of each purchase of `account`. A purchase without an owner can be restored. */
+export function setPurchaseOwners(
+  transaction: Transaction,
+  account: DocumentSnapshot,
+  ownerUid: string | null,
+): void {
+  for (const purchaseId of Object.keys(getPurchaseExpiries(account)))
+    transaction.update(getPurchaseReference(account.ref.firestore, purchaseId), { ownerUid });
+}
+
+export function transferPurchases(
+  transaction: Transaction,
+  source: DocumentSnapshot,
+  target: DocumentSnapshot,
+  now: Timestamp,
+): void {
+  const mergedExpiries = { ...getPurchaseExpiries(target), ...getPurchaseExpiries(source) };
+  setPurchaseOwners(transaction, source, target.id);
+  writePurchaseExpiries(transaction, target, mergedExpiries, now);
+  writePurchaseExpiries(transaction, source, {}, now);
+}

@@ -1,15 +1,15 @@
 import { verifyReceiptCallable } from '@dayfern/core/ports/accountCallables';
 import { readOrCreateAccount } from '../account/accountDocument';
-import type { AccountServerServices } from '../account/accountServerServices';
+import type { AccountCallContext } from '../account/accountServerServices';
 import { hashIdentifier } from '../account/hashIdentifier';
-import { defineHandler, type CallContext } from '../callable/runHandler';
+import { defineHandler } from '../callable/runHandler';
 import { recordPurchase } from './purchaseOwnership';
 
 export const verifyReceiptHandler = defineHandler(
   verifyReceiptCallable,
   async (
     { receipt: { store, token }, transfersOwnership },
-    { uid, services }: CallContext<AccountServerServices>,
+    { uid, services }: AccountCallContext,
   ) => {
     const now = services.getNow();
     const purchase = await services.receiptVerifiers[store](token, now);

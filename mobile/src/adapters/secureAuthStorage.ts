@@ -1,8 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AFTER_FIRST_UNLOCK, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import type { ReactNativeAsyncStorage } from 'firebase/auth';
 
 // A notification action can start the app while the device is locked.
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK };
+
+// The iOS keychain outlives an uninstall. AsyncStorage does not, so a credential without a
+// marker there belongs to a previous installation, and a new guest must not inherit it.
+const MARKER_KEY_PREFIX = 'secureStore/';
 
 /** SecureStore accepts only `[\w.-]` in keys, and Firebase's keys contain colons and brackets. */
 function encodeKey(key: string): string {
@@ -10,7 +15,13 @@ function encodeKey(key: string): string {
 }
 
 export const secureAuthStorage: ReactNativeAsyncStorage = {
-  getItem: (key) => getItemAsync(encodeKey(key), OPTIONS),
-  setItem: (key, value) => setItemAsync(encodeKey(key), value, OPTIONS),
+  async getItem(key) {
+    const marker = await AsyncStorage.getItem(MARKER_KEY_PREFIX + key);
+    return marker === null ? null : getItemAsync(encodeKey(key), OPTIONS);
+  },
+  async setItem(key, value) {
+    await setItemAsync(encodeKey(key), value, OPTIONS);
+    await AsyncStorage.setItem(MARKER_KEY_PREFIX + key, 'true');
+  },
   removeItem: (key) => deleteItemAsync(encodeKey(key), OPTIONS),
 };

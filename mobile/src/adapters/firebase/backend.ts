@@ -3,6 +3,7 @@ import {
   CallError,
   type CallableResponse,
   type CallErrorDetails,
+  type CommonErrorCode,
 } from '@dayfern/core/ports/callable';
 import { FirebaseError } from 'firebase/app';
 import { signInAnonymously, type Auth } from 'firebase/auth';
@@ -10,6 +11,15 @@ import { FunctionsError, httpsCallable, type Functions } from 'firebase/function
 
 // Long enough for a cold start of the function.
 const PING_TIMEOUT_MS = 15_000;
+
+const CODES_BY_FIREBASE_CODE: Record<string, CommonErrorCode> = {
+  'functions/deadline-exceeded': 'timeout',
+  'functions/unauthenticated': 'unauthenticated',
+  'auth/network-request-failed': 'offline',
+  'auth/too-many-requests': 'rateLimited',
+  'auth/user-token-expired': 'accountDeleted',
+  'auth/invalid-refresh-token': 'accountDeleted',
+};
 
 function isRefusal(details: unknown): details is CallErrorDetails & { code: string } {
   return typeof details === 'object' && details !== null && 'code' in details;
@@ -22,13 +32,9 @@ function toCallError(error: unknown): CallError<string> {
     return new CallError<string>(code, error.message, details);
   }
   if (!(error instanceof FirebaseError)) return new CallError('internal', String(error));
-  if (error.code === 'functions/deadline-exceeded') return new CallError('timeout', error.message);
-  if (error.code === 'functions/unauthenticated')
-    return new CallError('unauthenticated', error.message);
 
-  const isUnreachable =
-    error instanceof FunctionsError || error.code === 'auth/network-request-failed';
-  return new CallError(isUnreachable ? 'offline' : 'internal', error.message);
+  const defaultCode = error instanceof FunctionsError ? 'offline' : 'internal';
+  return new CallError(CODES_BY_FIREBASE_CODE[error.code] ?? defaultCode, error.message);
 }
 
 export function createBackend(auth: Auth, functions: Functions): Backend {
@@ -48,6 +54,8 @@ export function createBackend(auth: Auth, functions: Functions): Backend {
     async callFunction(functionName, request, timeoutMs) {
       try {
         await ensureSignedIn();
+        // The callable client hides a failed token refresh, and sends the request without a token.
+        await auth.currentUser?.getIdToken();
         const invokeFunction = httpsCallable<unknown, CallableResponse<unknown>>(
           functions,
           functionName,

@@ -1,7 +1,15 @@
-// TODO: scaffold, replaced by the feature's implementation.
 import type { Session } from '@dayfern/core/ports/session';
-import type { Auth } from 'firebase/auth';
+import { signInWithCustomToken, signOut, type Auth } from 'firebase/auth';
 
-export function createSession(_auth: Auth): Session {
-  return {};
+export function createSession(auth: Auth): Session {
+  return {
+    async getUser() {
+      await auth.authStateReady();
+      return auth.currentUser;
+    },
+    async signIn(customToken) {
+      await signInWithCustomToken(auth, customToken);
+    },
+    signOut: () => signOut(auth),
+  };
 }

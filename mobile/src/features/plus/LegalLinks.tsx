@@ -8,6 +8,7 @@ import { openSheet } from '../../ui/sheet/sheetStore';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { PrivacyContent } from '../privacy/PrivacyContent';
 
 /** Opens `children` in a sheet, because a screen would be hidden behind the upgrade sheet. */
 function SheetLink({ title, children }: { title: string; children: ReactNode }): ReactNode {
@@ -41,6 +42,9 @@ export function LegalLinks(): ReactNode {
               <Text>{text}</Text>
             </Card>
           ))}
+        </SheetLink>
+        <SheetLink title={plusStrings.privacy}>
+          <PrivacyContent />
         </SheetLink>
       </View>
     </View>

@@ -1,10 +1,17 @@
 import { GUEST_ACCOUNT_STATUS, type AccountStatus } from '@dayfern/core/domain/account';
+import { isLeavingAccount, type AccountSession } from '@dayfern/core/domain/accountSession';
 import type { Timestamp } from '@dayfern/core/domain/time';
-import { CallError, type Callable, type ServerState } from '@dayfern/core/ports/callable';
+import {
+  CallError,
+  type Callable,
+  type CallableResponse,
+  type ServerState,
+} from '@dayfern/core/ports/callable';
 import { parse } from 'valibot';
 import { useStore } from 'zustand';
 import { definePerRuntime, useRuntime, type Runtime } from '../runtime';
 import { createPersistedValue } from '../storage/persistedValue';
+import { getAccountSession, replaceAccountSession } from './accountSession';
 
 const CALL_TIMEOUT_MS = 20_000;
 
@@ -22,12 +29,26 @@ export function useAccountStatus(): AccountStatus {
   return useStore(getServerStateCache(useRuntime()).state, (state) => state.value.account);
 }
 
+/** Ignores a response that arrives after `requestSession` has ended. */
 async function cacheServerState(
   runtime: Runtime,
+  requestSession: AccountSession,
   { account, serverTime }: Partial<ServerState>,
 ): Promise<void> {
   if (account === undefined || serverTime === undefined) return;
+  if ((await getAccountSession(runtime).read()) !== requestSession) return;
   await getServerStateCache(runtime).update(() => ({ account, serverTime }));
+}
+
+/** Sends the request with the stored credential, whatever the state of the account session. */
+export async function invokeCallable<Request>(
+  runtime: Runtime,
+  { group, name }: Callable<Request, unknown>,
+  request: Request,
+  timeoutMs = CALL_TIMEOUT_MS,
+): Promise<CallableResponse<unknown>> {
+  const { backend } = await runtime.services.loadServer();
+  return backend.callFunction(`${group}-${name}`, request, timeoutMs);
 }
 
 /** Invokes a callable and caches the server state that comes with its reply or refusal. */
@@ -35,19 +56,21 @@ export async function callServer<Request, Reply>(
   runtime: Runtime,
   callable: Callable<Request, Reply>,
   request: Request,
-  timeoutMs = CALL_TIMEOUT_MS,
+  timeoutMs?: number,
 ): Promise<Reply> {
+  const session = await getAccountSession(runtime).read();
+  if (isLeavingAccount(session))
+    throw new CallError('offline', `${callable.name} is unavailable in phase "${session.phase}"`);
+
   try {
-    const { backend } = await runtime.services.loadServer();
-    const response = await backend.callFunction(
-      `${callable.group}-${callable.name}`,
-      request,
-      timeoutMs,
-    );
-    await cacheServerState(runtime, response);
+    const response = await invokeCallable(runtime, callable, request, timeoutMs);
+    await cacheServerState(runtime, session, response);
     return parse(callable.replySchema, response.reply);
   } catch (error) {
-    if (error instanceof CallError) await cacheServerState(runtime, error.details);
+    if (!(error instanceof CallError)) throw error;
+    await cacheServerState(runtime, session, error.details);
+    if (error.code === 'accountDeleted')
+      await replaceAccountSession(runtime, session, { phase: 'signingOut', isAccountGone: true });
     throw error;
   }
 }

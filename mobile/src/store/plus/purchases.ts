@@ -3,8 +3,8 @@ import type { Timestamp } from '@dayfern/core/domain/time';
 import { isReceiptCheckDue } from '@dayfern/core/logic/receiptCheck';
 import { verifyReceiptCallable } from '@dayfern/core/ports/accountCallables';
 import type { Billing } from '@dayfern/core/ports/billing';
-import { CallError } from '@dayfern/core/ports/callable';
 import type { Unsubscribe } from '@dayfern/core/ports/device';
+import { hasErrorCode } from '../account/hasErrorCode';
 import { callServer, getServerStateCache } from '../account/serverClient';
 import { definePerRuntime, type Runtime } from '../runtime';
 import { createPersistedValue } from '../storage/persistedValue';
@@ -25,10 +25,6 @@ function updateReceiptCheck(runtime: Runtime, changes: Partial<ReceiptCheck>): P
   return getReceiptCheck(runtime).update((check) => ({ ...check, ...changes }));
 }
 
-function isInvalidReceiptError(error: unknown): boolean {
-  return error instanceof CallError && error.code === 'invalidReceipt';
-}
-
 async function presentReceipt(
   runtime: Runtime,
   billing: Billing,
@@ -45,7 +41,7 @@ async function presentReceipt(
   try {
     await callServer(runtime, verifyReceiptCallable, { receipt, transfersOwnership });
   } catch (error) {
-    if (isInvalidReceiptError(error)) await updateReceiptCheck(runtime, completedCheck);
+    if (hasErrorCode(error, 'invalidReceipt')) await updateReceiptCheck(runtime, completedCheck);
     throw error;
   }
   await updateReceiptCheck(runtime, completedCheck);
@@ -67,7 +63,7 @@ export async function buyPlus(runtime: Runtime, billing: Billing): Promise<Purch
   try {
     return await presentReceipt(runtime, billing, { transfersOwnership: true });
   } catch (error) {
-    if (isInvalidReceiptError(error)) throw error;
+    if (hasErrorCode(error, 'invalidReceipt')) throw error;
     return 'unconfirmed';
   }
 }

@@ -1,0 +1,32 @@
+import { COLLECTION_NAMES } from './collections';
+
+/** Settings alone are no reason to ask whether to merge or replace. */
+export const CONTENT_COLLECTION_NAMES = COLLECTION_NAMES.filter((name) => name !== 'settings');
+
+/** `replace` discards the records of the device, never those of the account. */
+export type SignInStrategy = 'merge' | 'replace';
+
+export type PendingSignIn = {
+  phase: 'signingIn';
+  email: string;
+  strategy: SignInStrategy;
+  /** Null until the server has named the account of `email`. */
+  uid: string | null;
+};
+
+/**
+ * The relation of this device to an account. It is stored before each step, and each step is
+ * idempotent, so an interrupted change resumes. Only `guest` and `bound` are at rest.
+ */
+export type AccountSession =
+  | { phase: 'guest'; isAccountGone: boolean }
+  | PendingSignIn
+  | { phase: 'bound'; uid: string }
+  | { phase: 'erasing'; next: AccountSession }
+  | { phase: 'deleting' }
+  | { phase: 'signingOut'; isAccountGone: boolean };
+
+/** While true, the stored credential belongs to an account that the user has left. */
+export function isLeavingAccount({ phase }: AccountSession): boolean {
+  return phase === 'erasing' || phase === 'deleting' || phase === 'signingOut';
+}

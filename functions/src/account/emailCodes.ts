@@ -1,0 +1,141 @@
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  MAX_CODE_ATTEMPTS,
+  RESEND_DELAY_SECONDS,
+} from '@dayfern/core/domain/emailCode';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Timestamp } from '@dayfern/core/domain/time';
+import type { AccountErrorCode, CodeRequest } from '@dayfern/core/ports/accountCallables';
+import { CallError } from '@dayfern/core/ports/callable';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+import { readWithRateLimits, type RateLimit } from '../usage/rateLimit';
+import { buildCodeMail } from './accountMails';
+import type { AccountCallContext } from './accountServerServices';
+import { hashIdentifier } from './hashIdentifier';
+
+const SALT_BYTES = 16;
+const HASH_BYTES = 32;
+/** How long after verification an interrupted sign-in can still complete. */
+const VERIFICATION_LIFETIME_MS = DAY_MS;
+
+type CodeDocument = {
+  salt: Buffer;
+  codeHash: Buffer;
+  sentAt: Timestamp;
+  attemptCount: number;
+  verifiedAt: Timestamp | null;
+};
+
+const deriveKey = promisify<string, Buffer, number, Buffer>(scrypt);
+
+/** A code is valid only for the uid that requested it, so no other caller can use up its attempts. */
+function getCodeReference({ uid, services }: AccountCallContext, email: string): DocumentReference {
+  return services.firestore.collection('emailCodes').doc(hashIdentifier(uid, email));
+}
+
+function listSendLimits(
+  { uid, ipAddress, services }: AccountCallContext,
+  email: string,
+): RateLimit[] {
+  return [
+    { key: `code/email/hour/${email}`, maxCount: 10, windowMs: HOUR_MS },
+    { key: `code/email/day/${email}`, maxCount: 20, windowMs: DAY_MS },
+    { key: `code/uid/${uid}`, maxCount: 10, windowMs: HOUR_MS },
+    { key: `code/ip/${ipAddress}`, maxCount: services.dailyCodeLimitPerIp, windowMs: DAY_MS },
+  ];
+}
+
+async function storeCode(context: AccountCallContext, { email, code }: CodeRequest): Promise<void> {
+  const { firestore, getNow } = context.services;
+  const reference = getCodeReference(context, email);
+  const salt = randomBytes(SALT_BYTES);
+  const codeHash = await deriveKey(code, salt, HASH_BYTES);
+
+  await firestore.runTransaction(async (transaction) => {
+    const { snapshots, incrementCounters } = await readWithRateLimits(
+      firestore,
+      transaction,
+      listSendLimits(context, email),
+      [reference],
+    );
+    const now = getNow();
+    const previous = snapshots[0]?.data() as CodeDocument | undefined;
+    const elapsedSeconds = previous ? (now - previous.sentAt) / 1000 : Infinity;
+    if (elapsedSeconds < RESEND_DELAY_SECONDS) {
+      throw new CallError<AccountErrorCode>(
+        'resendTooSoon',
+        `The previous code was sent less than ${RESEND_DELAY_SECONDS} seconds ago`,
+        { retryAfterSeconds: Math.ceil(RESEND_DELAY_SECONDS - elapsedSeconds) },
+      );
+    }
+
+    incrementCounters(now);
+    const stored: CodeDocument = { salt, codeHash, sentAt: now, attemptCount: 0, verifiedAt: null };
+    // `expiresAt` is the field of the collection's TTL policy.
+    transaction.set(reference, { ...stored, expiresAt: new Date(now + VERIFICATION_LIFETIME_MS) });
+  });
+}
+
+/** Never reads who owns `email`, so neither the reply nor its timing reveals an account. */
+export async function sendCode(context: AccountCallContext, email: string): Promise<void> {
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  await storeCode(context, { email, code });
+  try {
+    await context.services.mailer.sendMail(buildCodeMail(email, code));
+  } catch (error) {
+    // An undelivered code must neither be accepted nor delay the next request.
+    await getCodeReference(context, email).delete();
+    throw error;
+  }
+}
+
+/** Counts one attempt. The right code is invalidated, and marks `email` as verified for the caller. */
+export async function consumeCode(
+  context: AccountCallContext,
+  { email, code }: CodeRequest,
+): Promise<void> {
+  const { firestore, getNow } = context.services;
+  const reference = getCodeReference(context, email);
+
+  const attempt = await firestore.runTransaction(async (transaction) => {
+    const stored = (await transaction.get(reference)).data() as CodeDocument | undefined;
+    const now = getNow();
+    if (!stored || now >= stored.sentAt + CODE_LIFETIME_MINUTES * MINUTE_MS)
+      throw new CallError<AccountErrorCode>('codeExpired', 'No unexpired code exists for email');
+    if (stored.verifiedAt !== null || stored.attemptCount >= MAX_CODE_ATTEMPTS)
+      throw new CallError<AccountErrorCode>(
+        'codeUsedUp',
+        'The code is used or has no attempt left',
+      );
+
+    const isCorrect = timingSafeEqual(
+      await deriveKey(code, stored.salt, HASH_BYTES),
+      stored.codeHash,
+    );
+    const attemptCount = stored.attemptCount + 1;
+    transaction.update(reference, { attemptCount, verifiedAt: isCorrect ? now : null });
+    return { isCorrect, attemptCount };
+  });
+
+  // Thrown after the commit: an error inside the transaction would roll the attempt back.
+  if (!attempt.isCorrect) {
+    throw new CallError<AccountErrorCode>('wrongCode', 'The code does not match', {
+      remainingAttempts: MAX_CODE_ATTEMPTS - attempt.attemptCount,
+    });
+  }
+}
+
+export async function assertEmailVerified(
+  context: AccountCallContext,
+  email: string,
+): Promise<void> {
+  const stored = (await getCodeReference(context, email).get()).data() as CodeDocument | undefined;
+  const verifiedAt = stored?.verifiedAt ?? null;
+  if (verifiedAt === null || context.services.getNow() >= verifiedAt + VERIFICATION_LIFETIME_MS)
+    throw new CallError<AccountErrorCode>(
+      'codeExpired',
+      'The caller has no current verification of email',
+    );
+}

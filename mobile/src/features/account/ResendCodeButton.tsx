@@ -1,0 +1,53 @@
+import type { Timestamp } from '@dayfern/core/domain/time';
+import { useEffect, useState, type ReactNode } from 'react';
+import { requestCode } from '../../store/account/accountActions';
+import { useRuntime } from '../../store/runtime';
+import { codeStrings } from '../../strings/account';
+import { Button } from '../../ui/Button';
+
+const SECOND_MS = 1000;
+
+type Props = {
+  email: string;
+  initialResendAt: Timestamp;
+  onSent: () => void;
+  onError: (error: unknown) => void;
+};
+
+export function ResendCodeButton({ email, initialResendAt, onSent, onError }: Props): ReactNode {
+  const runtime = useRuntime();
+  const { device } = runtime.services;
+  const [resendAt, setResendAt] = useState(initialResendAt);
+  const [now, setNow] = useState(() => device.getNow());
+  const [isSending, setIsSending] = useState(false);
+  const remainingSeconds = Math.ceil((resendAt - now) / SECOND_MS);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(device.getNow()), SECOND_MS);
+    return () => clearInterval(timer);
+  }, [device]);
+
+  async function resendCode(): Promise<void> {
+    setIsSending(true);
+    try {
+      setResendAt(await requestCode(runtime, email));
+      setNow(device.getNow());
+      onSent();
+    } catch (error) {
+      onError(error);
+    }
+    setIsSending(false);
+  }
+
+  return (
+    <Button
+      variant="text"
+      label={
+        remainingSeconds > 0 ? codeStrings.formatResendDelay(remainingSeconds) : codeStrings.resend
+      }
+      onPress={resendCode}
+      isDisabled={remainingSeconds > 0}
+      isBusy={isSending}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import type { SignInStrategy } from '@dayfern/core/domain/accountSession';
+import { changeEmailCallable, verifyCodeCallable } from '@dayfern/core/ports/accountCallables';
+import {
+  deleteAccount,
+  hasLocalContent,
+  signIn,
+  signOut,
+} from '../../store/account/accountActions';
+import { callServer } from '../../store/account/serverClient';
+import type { Runtime } from '../../store/runtime';
+import {
+  changeEmailStrings,
+  deleteAccountStrings,
+  signInStrings,
+  signOutStrings,
+} from '../../strings/account';
+import { chooseOption } from '../../ui/sheet/chooseOption';
+import { confirmAction } from '../../ui/sheet/confirmAction';
+import { hideToast, showToast } from '../../ui/toast/toastStore';
+import { navigationRef } from '../routes';
+import { openEmailSheet } from './openEmailSheet';
+
+/** Remounts every screen, so that no draft or Undo outlives the erased data. */
+function resetToToday(): void {
+  hideToast();
+  navigationRef.reset({ routes: [{ name: 'Tabs' }] });
+}
+
+async function chooseSignInStrategy(): Promise<SignInStrategy | undefined> {
+  const strategy = await chooseOption<SignInStrategy>({
+    title: signInStrings.choiceTitle,
+    options: [
+      { ...signInStrings.merge, result: 'merge' },
+      { ...signInStrings.replace, result: 'replace' },
+    ],
+  });
+  if (strategy !== 'replace') return strategy;
+
+  const isConfirmed = await confirmAction({
+    ...signInStrings.replaceConfirmation,
+    isDestructive: true,
+  });
+  return isConfirmed ? strategy : chooseSignInStrategy();
+}
+
+export async function runSignInFlow(runtime: Runtime): Promise<void> {
+  const verification = await openEmailSheet({
+    title: signInStrings.title,
+    introduction: signInStrings.introduction,
+    async submitCode(request) {
+      const hasDeviceData = await hasLocalContent(runtime);
+      const { hasData } = await callServer(runtime, verifyCodeCallable, request);
+      return { email: request.email, needsChoice: hasData && hasDeviceData };
+    },
+  });
+  if (!verification) return;
+
+  const strategy = verification.needsChoice ? await chooseSignInStrategy() : 'merge';
+  if (strategy && (await signIn(runtime, verification.email, strategy)))
+    showToast(signInStrings.done);
+}
+
+export async function runChangeEmailFlow(runtime: Runtime): Promise<void> {
+  const { title, introduction, done } = changeEmailStrings;
+  const reply = await openEmailSheet({
+    title,
+    introduction,
+    submitCode: (request) => callServer(runtime, changeEmailCallable, request),
+  });
+  if (reply !== undefined) showToast(done);
+}
+
+export async function runSignOutFlow(runtime: Runtime, unsyncedCount: number): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: signOutStrings.title,
+    message:
+      unsyncedCount > 0
+        ? signOutStrings.formatUnsyncedWarning(unsyncedCount)
+        : signOutStrings.message,
+    confirmLabel: signOutStrings.label,
+    declineLabel: signOutStrings.decline,
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+
+  resetToToday();
+  if (await signOut(runtime)) showToast(signOutStrings.done);
+}
+
+export async function runDeleteAccountFlow(runtime: Runtime): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: deleteAccountStrings.title,
+    message: deleteAccountStrings.message,
+    confirmLabel: deleteAccountStrings.confirm,
+    declineLabel: deleteAccountStrings.decline,
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+
+  resetToToday();
+  if (await deleteAccount(runtime)) showToast(deleteAccountStrings.done);
+}

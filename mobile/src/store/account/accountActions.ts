@@ -1,0 +1,84 @@
+import {
+  CONTENT_COLLECTION_NAMES,
+  type AccountSession,
+  type SignInStrategy,
+} from '@dayfern/core/domain/accountSession';
+import { RESEND_DELAY_SECONDS } from '@dayfern/core/domain/emailCode';
+import type { Timestamp } from '@dayfern/core/domain/time';
+import { requestCodeCallable } from '@dayfern/core/ports/accountCallables';
+import type { Runtime } from '../runtime';
+import { getSyncEngine } from '../sync/syncEngine';
+import { getAccountSession } from './accountSession';
+import { hasErrorCode } from './hasErrorCode';
+import { callServer, getServerStateCache } from './serverClient';
+import { getSessionWorker } from './sessionWorker';
+
+/** Resolves with false if the change is unfinished. The session worker then completes it later. */
+async function changeSession(runtime: Runtime, next: AccountSession): Promise<boolean> {
+  getSyncEngine(runtime).stop();
+  await getAccountSession(runtime).update(() => next);
+  return getSessionWorker(runtime).advanceSession();
+}
+
+/** Resolves with the time from which another code can be requested. */
+export async function requestCode(runtime: Runtime, email: string): Promise<Timestamp> {
+  let delaySeconds = RESEND_DELAY_SECONDS;
+  try {
+    await callServer(runtime, requestCodeCallable, { email });
+  } catch (error) {
+    // The previous code is still valid, so the user can go on to enter it.
+    if (!hasErrorCode(error, 'resendTooSoon')) throw error;
+    delaySeconds = error.details.retryAfterSeconds ?? delaySeconds;
+  }
+  return runtime.services.device.getNow() + delaySeconds * 1000;
+}
+
+export async function hasLocalContent({ records }: Runtime): Promise<boolean> {
+  if (CONTENT_COLLECTION_NAMES.some((name) => records.state.getState()[name].size > 0)) return true;
+  await records.loadHistory();
+  return records.state.getState().historyTasks.size > 0;
+}
+
+/** Requires that `verifyCode` has succeeded for `email`. */
+export function signIn(
+  runtime: Runtime,
+  email: string,
+  strategy: SignInStrategy,
+): Promise<boolean> {
+  return changeSession(runtime, { phase: 'signingIn', email, strategy, uid: null });
+}
+
+export function cancelSignIn(runtime: Runtime): Promise<boolean> {
+  return changeSession(runtime, { phase: 'signingOut', isAccountGone: false });
+}
+
+/** Pushes what it can, and resolves with the number of records that signing out would lose. */
+export async function pushBeforeSignOut(runtime: Runtime): Promise<number> {
+  const engine = getSyncEngine(runtime);
+  await engine.pushNow();
+  return engine.countUnsyncedRecords();
+}
+
+export function signOut(runtime: Runtime): Promise<boolean> {
+  return changeSession(runtime, {
+    phase: 'erasing',
+    next: { phase: 'signingOut', isAccountGone: false },
+  });
+}
+
+/** Erases the device first, so that tasks added while the server part is pending are kept. */
+export async function deleteAccount(runtime: Runtime): Promise<boolean> {
+  const { phase } = await getAccountSession(runtime).read();
+  const { serverTime } = await getServerStateCache(runtime).read();
+  const hasServerAccount = phase !== 'guest' || serverTime !== null;
+  return changeSession(runtime, {
+    phase: 'erasing',
+    next: hasServerAccount ? { phase: 'deleting' } : { phase: 'guest', isAccountGone: false },
+  });
+}
+
+export function dismissAccountGoneNotice(runtime: Runtime): Promise<void> {
+  return getAccountSession(runtime).update((session) =>
+    session.phase === 'guest' ? { ...session, isAccountGone: false } : session,
+  );
+}
