@@ -2,7 +2,6 @@ import type { Tone } from '@dayfern/core/domain/settings';
 import type { NotificationPermission } from '@dayfern/core/ports/notificationServices';
 
 export const settingsStrings = {
-  guest: 'Guest on this device',
   tone: 'Lisa’s tone',
   tones: { gentle: 'Gentle', direct: 'Direct', playful: 'Playful' } satisfies Record<Tone, string>,
   memory: 'Memory',

@@ -1,0 +1,45 @@
+import { expect } from '@playwright/test';
+import {
+  addTasks,
+  chooseRadio,
+  expectTaskTitles,
+  getButton,
+  getRow,
+  getSheet,
+  openApp,
+  openTab,
+  THURSDAY_MORNING,
+} from './support/app';
+import { test } from './support/fixtures';
+
+const TITLES = ['Bank', 'Bike', 'Boiler', 'Books', 'Dentist', 'Garden', 'Taxes'];
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page, { time: THURSDAY_MORNING });
+  await addTasks(page, ...TITLES);
+  await page.clock.fastForward('24:00:00');
+});
+
+test('Apply leaves three tasks on Today, and one Undo restores them all', async ({ page }) => {
+  await getButton(page, 'Fresh start').click();
+  await getButton(page, 'Apply').click();
+  await expectTaskTitles(page, TITLES.slice(0, 3));
+  await getButton(page, 'Undo').click();
+  await expect(page.getByText('from earlier')).toHaveCount(TITLES.length);
+});
+
+test('an edited line is applied', async ({ page }) => {
+  await getButton(page, 'Fresh start').click();
+  await getRow(getSheet(page), 'Bike').click();
+  await chooseRadio(page, 'No day');
+  await getButton(page, 'Apply').click();
+  await openTab(page, 'Inbox');
+  await expectTaskTitles(page, ['Bike']);
+});
+
+test('a dismissed offer does not return the next day', async ({ page }) => {
+  await getButton(page, 'Dismiss Fresh start').click();
+  await page.clock.fastForward('24:00:00');
+  await expect(page.getByText('Saturday, January 9')).toBeVisible();
+  await expect(getButton(page, 'Fresh start')).toBeHidden();
+});
