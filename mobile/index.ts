@@ -8,7 +8,13 @@ import { createRuntime } from './src/store/runtime';
 
 const loadServer = memoizeAsync(async () => {
   const { connectToFirebase } = await import('./src/adapters/firebase/connectToFirebase');
-  return connectToFirebase();
+  try {
+    return connectToFirebase();
+  } catch (error) {
+    // Screens show a general message, so only this log names the missing setting.
+    console.warn(String(error));
+    throw error;
+  }
 });
 
 const runtime = createRuntime(createPhoneServices(loadServer));
