@@ -12,17 +12,18 @@ export function createTombstone(task: Task, now: Timestamp): Task {
   };
 }
 
+export function isRetentionOver(deletedAt: Timestamp, now: Timestamp): boolean {
+  return now - deletedAt >= DELETED_RETENTION_DAYS * DAY_MS;
+}
+
 /**
- * Tombstones for the tasks deleted more than DELETED_RETENTION_DAYS before `now`. A purge is not an
- * edit: it keeps the delete's stamp and drops the others, so a restore on another device wins.
+ * A purge is not an edit: it keeps the delete's stamp and drops the others, so a restore on another
+ * device wins.
  */
-export function purgeExpiredTasks(tasks: Iterable<Task>, now: Timestamp): Task[] {
-  const cutoff = now - DELETED_RETENTION_DAYS * DAY_MS;
-  return [...tasks]
-    .filter((task) => !task.purged && task.deletedAt !== null && task.deletedAt <= cutoff)
-    .map((task): Task => ({
-      ...createTombstone(task, now),
-      stamps: task.stamps.deleted ? { deleted: task.stamps.deleted } : {},
-      dirty: true,
-    }));
+export function purgeTask(task: Task, now: Timestamp): Task {
+  return {
+    ...createTombstone(task, now),
+    stamps: task.stamps.deleted ? { deleted: task.stamps.deleted } : {},
+    dirty: true,
+  };
 }

@@ -1,7 +1,28 @@
-// TODO: scaffold, replaced by the feature's implementation.
 import type { Unsubscribe } from '@dayfern/core/ports/device';
-import type { Runtime } from '../../store/runtime';
+import type { Runtime } from '../runtime';
+import { getSyncEngine } from '../sync/syncEngine';
+import { purgeDeletedTasks } from './purgeDeletedTasks';
 
-export function startMaintenance(_runtime: Runtime): Unsubscribe {
-  return () => undefined;
+async function runMaintenance(runtime: Runtime): Promise<void> {
+  try {
+    await purgeDeletedTasks(runtime);
+    await runtime.records.archiveTasks();
+  } catch (error) {
+    console.warn('Maintenance failed, and runs again at its next trigger', error);
+  }
+}
+
+/** Purges and archives now, on each new day, and when sync reports a new server time. */
+export function startMaintenance(runtime: Runtime): Unsubscribe {
+  void runMaintenance(runtime);
+  const unsubscribeFromClock = runtime.clock.state.subscribe(({ today }, previous) => {
+    if (today !== previous.today) void runMaintenance(runtime);
+  });
+  const unsubscribeFromSync = getSyncEngine(runtime).state.subscribe(({ serverTime }, previous) => {
+    if (serverTime !== null && serverTime !== previous.serverTime) void runMaintenance(runtime);
+  });
+  return () => {
+    unsubscribeFromClock();
+    unsubscribeFromSync();
+  };
 }
