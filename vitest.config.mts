@@ -1,25 +1,32 @@
+import { createRequire } from 'node:module';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  resolve: {
+    // Vite does not match this subpath against the package's exports map; Node does.
+    alias: { 'chrono-node/en': createRequire(import.meta.url).resolve('chrono-node/en') },
+  },
   test: {
+    testTimeout: 120_000,
+    hookTimeout: 60_000,
     projects: [
       {
+        extends: true,
         test: {
           name: 'unit',
           include: ['{core,mobile,functions,dev,bench}/**/*.test.ts', 'test/unit/**/*.test.ts'],
-          testTimeout: 60_000,
         },
       },
       {
+        extends: true,
         test: {
           name: 'emulator',
           include: ['test/{emulator,rules}/**/*.test.ts'],
           setupFiles: ['test/support/emulatorSetup.ts'],
-          testTimeout: 120_000,
-          hookTimeout: 60_000,
         },
       },
       {
+        extends: true,
         test: {
           name: 'release',
           include: ['test/release/**/*.test.ts'],
