@@ -7,12 +7,13 @@ import { createBrowserCaptureServices } from './capture/createBrowserCaptureServ
 import { ports } from './devAddresses';
 import { createBrowserNotificationServices } from './notification/createBrowserNotificationServices';
 import { pickDateTimeInBrowser } from './pickDateTimeInBrowser';
+import { createExclusiveStorage } from './storage/createExclusiveStorage';
 import { createBrowserSystemServices } from './system/createBrowserSystemServices';
 import { createBrowserTransferServices } from './transfer/createBrowserTransferServices';
 
 export function createBrowserServices(): Services {
   return {
-    storage: AsyncStorage,
+    storage: createExclusiveStorage(AsyncStorage),
     device: {
       ...createDevice(),
       playLightHaptic: () => undefined,
