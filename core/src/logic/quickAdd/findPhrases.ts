@@ -1,3 +1,4 @@
+import { SEPARATORS } from './contextWords';
 import { DAY_RULES } from './dayRules';
 import {
   compileTokenPattern,
@@ -100,4 +101,15 @@ export function findPhrases(tokens: readonly Token[], context: ParseContext): Ph
     });
   }
   return phrases;
+}
+
+export function hasWordOutsidePhrases(
+  tokens: readonly Token[],
+  phrases: readonly Phrase[],
+): boolean {
+  return tokens.some(
+    (token, index) =>
+      !SEPARATORS.has(token.normalized) &&
+      phrases.every(({ startIndex, endIndex }) => index < startIndex || index >= endIndex),
+  );
 }

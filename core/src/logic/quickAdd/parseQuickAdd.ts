@@ -1,8 +1,8 @@
 import type { Task } from '../../domain/task';
 import type { DayString } from '../../domain/time';
 import { toDayString } from '../days';
-import { EVENING_WORDS, MORNING_WORDS, SEPARATORS } from './contextWords';
-import { findPhrases, type Phrase } from './findPhrases';
+import { EVENING_WORDS, MORNING_WORDS } from './contextWords';
+import { findPhrases, hasWordOutsidePhrases } from './findPhrases';
 import type { Meridiem, ScheduleField } from './phraseRule';
 import { removePhrases } from './removePhrases';
 import { resolveSchedule } from './resolveSchedule';
@@ -20,20 +20,9 @@ export type QuickAddOptions = {
   defaultDay?: DayString | null;
 };
 
-/** Bounds the work per keystroke. Longer text is far over the title limit and is not parsed. */
-const MAX_PARSED_LENGTH = 1000;
-
 function inferMeridiem(tokens: readonly Token[]): Meridiem | undefined {
   if (tokens.some((token) => MORNING_WORDS.has(token.normalized))) return 'am';
   return tokens.some((token) => EVENING_WORDS.has(token.normalized)) ? 'pm' : undefined;
-}
-
-function hasWordOutsidePhrases(tokens: readonly Token[], phrases: readonly Phrase[]): boolean {
-  return tokens.some(
-    (token, index) =>
-      !SEPARATORS.has(token.normalized) &&
-      phrases.every(({ startIndex, endIndex }) => index < startIndex || index >= endIndex),
-  );
 }
 
 /** Also lists the fields that the text names explicitly. A day implied by a time is not listed. */
@@ -43,7 +32,7 @@ export function analyzeQuickAdd(
 ): { result: QuickAddResult; typedFields: QuickAddField[] } {
   const trimmedText = text.trim();
   const today = toDayString(now);
-  const tokens = trimmedText.length > MAX_PARSED_LENGTH ? [] : tokenizeText(trimmedText);
+  const tokens = tokenizeText(trimmedText);
   const candidates = findPhrases(tokens, { now, today, locale, allowsPastDates: false });
   const selected = selectPhrases(candidates, tokens);
   const phrases = hasWordOutsidePhrases(tokens, selected)

@@ -9,6 +9,9 @@ export type Token = {
   end: number;
 };
 
+/** Bounds the work per keystroke. Longer text is far over the title limit and gives no tokens. */
+const MAX_TEXT_LENGTH = 1000;
+
 const WORD_EDGE = '[^\\s.,;:!?()[\\]"“”@~–—-]';
 const QUOTATION = '"[^"]*"|“[^”]*”|[\'‘][^\'‘’]*[\'’](?!\\w)';
 const DOTTED_MERIDIEM = '(?:\\d[\\d:.]{0,4})?[apAP]\\.[mM]\\.';
@@ -51,6 +54,8 @@ function normalizeWordPair(source: string): string | undefined {
 }
 
 export function tokenizeText(text: string): Token[] {
+  if (text.length > MAX_TEXT_LENGTH) return [];
+
   const tokens: Token[] = [];
   for (const { 0: source, index: start } of text.matchAll(TOKEN_PATTERN)) {
     const end = start + source.length;

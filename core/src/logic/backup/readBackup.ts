@@ -1,0 +1,73 @@
+import * as v from 'valibot';
+import { COLLECTION_NAMES, type CollectionName, type RecordTypes } from '../../domain/collections';
+import { RECORD_SCHEMAS } from '../../domain/recordSchemas';
+import { ImportError, type ImportResult, type SkippedItem } from '../import/importResult';
+import { mapItems, type Job } from '../import/job';
+import { mapCollections } from '../import/mapCollections';
+import { BACKUP_FORMAT, BACKUP_VERSION } from './writeBackup';
+
+const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.number() });
+const collectionsSchema = v.object(v.entriesFromList(COLLECTION_NAMES, v.array(v.unknown())));
+
+function parseJson(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    throw new ImportError('damagedBackup', `Backup is not valid JSON: ${String(error)}`);
+  }
+}
+
+function parseCollections(json: string): Record<CollectionName, unknown[]> {
+  const backup = parseJson(json);
+  if (!v.is(headerSchema, backup)) {
+    throw new ImportError(
+      'unknownJson',
+      `JSON is not a Dayfern backup: it lacks format "${BACKUP_FORMAT}" or a version`,
+    );
+  }
+  if (backup.version > BACKUP_VERSION) {
+    throw new ImportError(
+      'newerBackup',
+      `Backup version ${backup.version} is newer than supported version ${BACKUP_VERSION}`,
+    );
+  }
+  if (!v.is(collectionsSchema, backup)) {
+    throw new ImportError(
+      'damagedBackup',
+      `Backup lacks one of the arrays ${COLLECTION_NAMES.join(', ')}`,
+    );
+  }
+  return backup;
+}
+
+function parseRecord<Name extends CollectionName>(
+  name: Name,
+  entry: unknown,
+): RecordTypes[Name] | null {
+  const result = v.safeParse(RECORD_SCHEMAS[name], entry);
+  return result.success ? ({ ...result.output, dirty: false } as RecordTypes[Name]) : null;
+}
+
+/** The text by which the user knows a record that failed validation, if it has any. */
+function findDisplayName(entry: unknown): string | undefined {
+  const { title, name, text } = Object(entry);
+  return [title, name, text].find((value) => typeof value === 'string' && value !== '');
+}
+
+/** A damaged record is skipped and named. It does not stop the rest from being read. */
+export function* readBackup(json: string): Job<ImportResult> {
+  const collections = parseCollections(json);
+  const skipped: SkippedItem[] = [];
+  const backup = yield* mapCollections((name) =>
+    mapItems(collections[name], (entry, index) => {
+      const record = parseRecord(name, entry);
+      if (!record)
+        skipped.push({
+          reason: 'damagedRecord',
+          name: findDisplayName(entry) ?? `${name} ${index + 1}`,
+        });
+      return record;
+    }),
+  );
+  return { tasks: backup.tasks, lists: backup.lists, skipped, backup };
+}
