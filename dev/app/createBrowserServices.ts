@@ -1,4 +1,6 @@
 import { memoizeAsync } from '@dayfern/core/logic/memoize';
+import { CallError } from '@dayfern/core/ports/callable';
+import type { Server } from '@dayfern/core/ports/server';
 import { createDevice } from '@dayfern/mobile/src/adapters/device';
 import type { Services } from '@dayfern/mobile/src/store/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -11,6 +13,14 @@ import { createExclusiveStorage } from './storage/createExclusiveStorage';
 import { createBrowserSystemServices } from './system/createBrowserSystemServices';
 import { createBrowserTransferServices } from './transfer/createBrowserTransferServices';
 
+/** A phone has this module in its bundle. A browser downloads it, which fails when offline. */
+async function loadServer(): Promise<Server> {
+  const { connectToEmulators } = await import('./connectToEmulators').catch((error: unknown) => {
+    throw new CallError('offline', `Failed to download the Firebase chunk: ${String(error)}`);
+  });
+  return connectToEmulators({ ports });
+}
+
 export function createBrowserServices(): Services {
   return {
     storage: createExclusiveStorage(AsyncStorage),
@@ -20,9 +30,7 @@ export function createBrowserServices(): Services {
       openSystemSettings: () =>
         window.alert('A phone opens its Settings here. In a browser, change the site permissions.'),
     },
-    loadServer: memoizeAsync(async () =>
-      (await import('./connectToEmulators')).connectToEmulators({ ports }),
-    ),
+    loadServer: memoizeAsync(loadServer),
     pickDateTime: pickDateTimeInBrowser,
     ...createBrowserAccountServices(),
     ...createBrowserCaptureServices(),
