@@ -47,7 +47,9 @@ function createMemorySyncRemote(server) {
       collection.set(document.id, structuredClone(document));
       account.idsBySeq[name].set(document.seq, document.id);
     }
-    account.counter = { sequences: { ...readSequences, [name]: lastSeq }, pushedAt: server.now };
+    // No two commits have the same server time, even while `server.now` stands still.
+    const pushedAt = Math.max(server.now, (account.counter.pushedAt ?? 0) + 1);
+    account.counter = { sequences: { ...readSequences, [name]: lastSeq }, pushedAt };
     remote.writeCount += documents.length + 1;
     account.listeners.forEach(queueMicrotask);
     return true;

@@ -82,3 +82,12 @@ export const SAMPLE_RECORDS = {
     morningCardDismissedOn: '2027-01-07',
   },
 };
+
+export const DAILY_REPEAT = {
+  unit: 'day',
+  interval: 1,
+  weekdays: [],
+  dayOfMonth: null,
+  month: null,
+  afterCompletion: false,
+};

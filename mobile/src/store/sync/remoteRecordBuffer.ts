@@ -49,6 +49,7 @@ export function createRemoteRecordBuffer<Name extends CollectionName>(
       )
       .filter(({ local, merged }) => merged !== local)
       .map(({ merged }) => merged);
+    if (changedRecords.length > 0) context.setState({ serverTime: null });
     records.commit({ [name]: changedRecords });
     committedCount += merges.size;
     merges.clear();

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@dayfern/core/domain/time';
 import { isInInbox } from '@dayfern/core/logic/tasks/views';
 import { applyTaskDraft, createTaskDraft } from '@dayfern/core/logic/tasks/taskDraft';
+import { DAILY_REPEAT } from '@dayfern/test/support/sampleRecords';
 import {
   readAllTasks,
   setOnline,
@@ -20,15 +21,6 @@ import {
   reopenTask,
   updateTask,
 } from '../tasks/taskActions';
-
-const DAILY_REPEAT = {
-  unit: 'day',
-  interval: 1,
-  weekdays: [],
-  dayOfMonth: null,
-  month: null,
-  afterCompletion: false,
-};
 
 async function startOfflinePair(taskFields) {
   const { deviceA, deviceB } = await startDevicePair(taskFields);
