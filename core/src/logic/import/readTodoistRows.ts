@@ -31,6 +31,7 @@ function readTask(
   const title = getCell('content');
   const dateColumn = getCell('date') === '' ? 'deadline' : 'date';
   const scheduleText = getCell(dateColumn);
+  const deadline = parseTodoistDate(getCell('deadline'), getCell('deadlinelang'), dates);
   const schedule = parseTodoistDate(scheduleText, getCell(`${dateColumn}lang`), dates);
   if (
     isAmbiguousDate(scheduleText, dates.order) ||
@@ -45,7 +46,7 @@ function readTask(
     paragraphs: [getCell('description')],
     details: formatDetails({
       date: schedule ? '' : getCell('date'),
-      deadline: getCell('deadline'),
+      deadline: deadline?.dueDate ?? getCell('deadline'),
       duration: getCell('duration') && `${getCell('duration')} ${getCell('durationunit')}`,
       assignee: getCell('responsible').replace(/ \(\d+\)$/, ''),
     }),

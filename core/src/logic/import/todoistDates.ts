@@ -6,6 +6,8 @@ import { isAmbiguousDate, parseFileDate, toZonedWallClock, type DateOrder } from
 
 export type TodoistDateContext = { today: DayString; timeZone: string; order: DateOrder };
 
+// In Todoist, "every 2nd Friday" is monthly. A Repeat cannot express that.
+const MONTHLY_WEEKDAY_REPEAT = /\b(?:2nd|second) (?:mon(?!th)|tue|wed|thu|fri|sat|sun)/i;
 const COMPLETION_BASED_REPEAT = /^(?:every!|after) ?((?:\d+ |other )?(?:day|week|month|year)s?)\b/i;
 
 /** Rewrites Todoist's own syntax: "ev" for "every", "every 27", "every! 3 days", "after 3 days". */
@@ -33,6 +35,6 @@ export function parseTodoistDate(
     // A spreadsheet appends 00:00 to a plain date.
     return { dueDate: day, dueTime: date.hasTime && time !== '00:00' ? time : null, repeat: null };
   }
-  if (!/^(?:en\b|$)/i.test(language)) return null;
+  if (!/^(?:en\b|$)/i.test(language) || MONTHLY_WEEKDAY_REPEAT.test(text)) return null;
   return parseSchedule(toQuickAddSyntax(text), today, order === 'dayFirst' ? 'en-GB' : 'en-US');
 }

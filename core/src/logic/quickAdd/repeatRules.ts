@@ -145,7 +145,7 @@ export const REPEAT_RULES: PhraseRule[] = [
   ),
   defineRepeatRule(
     MEDIUM_CONFIDENCE,
-    `${EVERY} (${ORDINAL}|last day)(?:(?: day)? of (?:the )?month)?`,
+    `${EVERY} (${ORDINAL}|last day)(?! ${WEEKDAY}\\b)(?:(?: day)? of (?:the )?month)?`,
     ([dayOfMonth = '']) => ({ unit: 'month', dayOfMonth: parseDayOfMonth(dayOfMonth) }),
   ),
   defineRepeatRule(

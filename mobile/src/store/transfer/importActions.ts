@@ -8,6 +8,7 @@ import { readImportBytes } from '@dayfern/core/logic/import/readImport';
 import { summarizeImport, type ImportSummary } from '@dayfern/core/logic/import/summarizeImport';
 import type { PickedFile } from '@dayfern/core/ports/transferServices';
 import type { Runtime } from '../runtime';
+import { getSyncEngine } from '../sync/syncEngine';
 import { commitPlan, loadSnapshot } from './recordSnapshot';
 import { runJobInSlices, type JobObserver } from './runJobInSlices';
 
@@ -74,6 +75,11 @@ export async function undoImport(
   observer: JobObserver = {},
 ): Promise<void> {
   const snapshot = await loadSnapshot(runtime);
-  const job = planUndo(records, previousRecords, snapshot, runtime.services.device.getNow());
+  const job = planUndo(records, {
+    before: previousRecords,
+    current: snapshot,
+    now: runtime.services.device.getNow(),
+    isSyncing: getSyncEngine(runtime).state.getState().status === 'syncing',
+  });
   commitPlan(runtime, await runJobInSlices(job, observer), snapshot);
 }
