@@ -78,6 +78,7 @@ export function describeJobStatus({ status, error, candidates }: CaptureJob): st
   if (status === 'review') return `${formatTaskCount(candidates.length)} ready to review`;
   if (status === 'processing') return commonStrings.lisaIsThinking;
   if (error === null) return 'Waiting for Lisa';
+  if (error === 'plusRequired') return 'Finding tasks in images is part of Dayfern Plus.';
   if (error === 'cancelled') return 'Lisa has stopped. Nothing was lost.';
   return getCompanionErrorMessage(error);
 }

@@ -9,9 +9,9 @@ import { taskDetailStrings, taskStrings } from '../../strings/task';
 import { Card } from '../../ui/Card';
 import { CheckRing } from '../../ui/CheckRing';
 import { Text } from '../../ui/Text';
-import { spacing, typography } from '../../ui/theme';
+import { sizes, spacing, typography } from '../../ui/theme';
 import { WrappingTextField } from '../../ui/WrappingTextField';
-import { SchedulePills } from './SchedulePills';
+import { AddRepeatButton, SchedulePills } from './SchedulePills';
 
 type Props = { jobId: string; index: number; candidate: CandidateDraft; listId: string | null };
 
@@ -54,6 +54,11 @@ export const CandidateCard = memo(function CandidateCard({
         )}
         <SchedulePills candidate={candidate} listId={listId} onChange={changeCandidate} />
       </View>
+      {candidate.repeat === null && (
+        <View style={styles.repeatButton}>
+          <AddRepeatButton candidate={candidate} onChange={changeCandidate} />
+        </View>
+      )}
     </Card>
   );
 });
@@ -69,8 +74,9 @@ const styles = StyleSheet.create({
   // The negative margin keeps the full touch target without a gap under the title.
   title: {
     marginBottom: -spacing.sm,
-    marginEnd: spacing.sm,
+    marginEnd: sizes.touchTarget,
     fontWeight: typography.task.fontWeight,
   },
   sourceText: { marginEnd: spacing.sm, fontStyle: 'italic' },
+  repeatButton: { position: 'absolute', top: 0, end: spacing.xxs },
 });

@@ -11,7 +11,7 @@ import List from 'lucide-react-native/icons/list';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useDateFormatter, useToday } from '../../store/hooks';
-import { useRuntime } from '../../store/runtime';
+import { useRuntime, type Runtime } from '../../store/runtime';
 import { captureJobStrings } from '../../strings/capture';
 import { describeRepeat } from '../../strings/repeat';
 import { scheduleStrings } from '../../strings/task';
@@ -29,13 +29,31 @@ function FieldPill({ field, ...pillProps }: FieldPillProps): ReactNode {
   return <Pill {...pillProps} accessibleName={accessibleName} />;
 }
 
-type Props = {
-  candidate: Candidate;
-  listId: string | null;
-  onChange: (changes: Partial<Candidate>) => void;
-};
+type EditorProps = { candidate: Candidate; onChange: (changes: Partial<Candidate>) => void };
 
-export function SchedulePills({ candidate, listId, onChange }: Props): ReactNode {
+async function editRepeat(runtime: Runtime, { candidate, onChange }: EditorProps): Promise<void> {
+  const dueDate = candidate.dueDate ?? runtime.clock.state.getState().today;
+  const repeat = await chooseRepeat(runtime, candidate.repeat, dueDate);
+  if (repeat !== undefined) onChange(repeat ? { repeat, dueDate } : { repeat });
+}
+
+/** Not a pill, because a third pill would wrap on most phones. */
+export function AddRepeatButton(props: EditorProps): ReactNode {
+  const runtime = useRuntime();
+  return (
+    <IconButton
+      label={scheduleStrings.repeat}
+      icon={Repeat}
+      onPress={() => editRepeat(runtime, props)}
+    />
+  );
+}
+
+export function SchedulePills({
+  candidate,
+  listId,
+  onChange,
+}: EditorProps & { listId: string | null }): ReactNode {
   const runtime = useRuntime();
   const dates = useDateFormatter();
   const today = useToday();
@@ -57,12 +75,6 @@ export function SchedulePills({ candidate, listId, onChange }: Props): ReactNode
     if (choice !== undefined) changeSchedule(changeDueTime(schedule, choice, today));
   }
 
-  async function editRepeat(): Promise<void> {
-    const firstDay = dueDate ?? today;
-    const choice = await chooseRepeat(runtime, repeat, firstDay);
-    if (choice !== undefined) onChange({ repeat: choice, dueDate: choice ? firstDay : dueDate });
-  }
-
   return (
     <PillRow>
       <FieldPill
@@ -77,15 +89,13 @@ export function SchedulePills({ candidate, listId, onChange }: Props): ReactNode
         icon={Clock}
         onPress={editTime}
       />
-      {repeat ? (
+      {repeat && (
         <FieldPill
           field={scheduleStrings.repeat}
           label={describeRepeat(repeat, dates)}
           icon={Repeat}
-          onPress={editRepeat}
+          onPress={() => editRepeat(runtime, { candidate, onChange })}
         />
-      ) : (
-        <IconButton label={scheduleStrings.repeat} icon={Repeat} onPress={editRepeat} />
       )}
     </PillRow>
   );

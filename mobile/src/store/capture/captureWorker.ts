@@ -1,5 +1,6 @@
+import type { CaptureJob } from '@dayfern/core/domain/captureJob';
 import { countRemainingUses } from '@dayfern/core/domain/planLimits';
-import { isWaitingForConnection } from '@dayfern/core/logic/capture/jobStatus';
+import { isWaitingForAccess, isWaitingForConnection } from '@dayfern/core/logic/capture/jobStatus';
 import { createSerialRunner } from '@dayfern/core/logic/serialRunner';
 import type { Unsubscribe } from '@dayfern/core/ports/device';
 import { getServerStateCache } from '../account/serverClient';
@@ -10,6 +11,7 @@ import {
   getCaptureJobs,
   listUnfinishedJobs,
   recoverCaptureJobs,
+  updateCaptureJob,
 } from './captureJobs';
 import { processCaptureJob } from './processCaptureJob';
 
@@ -17,27 +19,27 @@ const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
 
 /**
- * Names each current reason why a queued job could be sent. The worker runs only when a reason is
- * added, so a refusal by the server that the cached status does not explain causes no loop.
+ * Changes when the day, an allowance or consent changes. Reacting to every server response instead
+ * would repeat a refused upload in a loop.
  */
-function listRunConditions(runtime: Runtime): string[] {
+function getAccessKey(runtime: Runtime): string {
   const { account } = getServerStateCache(runtime).state.getState().value;
   const { today } = runtime.clock.state.getState();
   const now = runtime.services.device.getNow();
-  const allowedFeatures = (['voice', 'image'] as const).filter(
-    (feature) => countRemainingUses(account, feature, today, now) > 0,
-  );
-  const newJobIds = listUnfinishedJobs(runtime)
-    .filter((job) => job.status === 'queued' && job.error === null)
-    .map((job) => job.id);
+  const hasVoiceUse = countRemainingUses(account, 'voice', today, now) > 0;
+  const hasImageUse = countRemainingUses(account, 'image', today, now) > 0;
   const hasConsent = getCompanionConsent(runtime).state.getState().value;
-  return [today, ...allowedFeatures, ...newJobIds, ...(hasConsent ? ['consent'] : [])];
+  return [today, hasVoiceUse, hasImageUse, hasConsent].join();
+}
+
+function listSendableJobIds(jobs: readonly CaptureJob[]): string[] {
+  return jobs.filter((job) => job.status === 'queued' && job.error === null).map((job) => job.id);
 }
 
 /** Sends queued jobs one at a time, oldest first, and retries while the server is unreachable. */
 export function startCaptureWorker(runtime: Runtime): Unsubscribe {
   const runner = createSerialRunner();
-  let conditions = listRunConditions(runtime);
+  let accessKey = getAccessKey(runtime);
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
@@ -63,17 +65,26 @@ export function startCaptureWorker(runtime: Runtime): Unsubscribe {
       .catch((error: unknown) => console.warn('Failed to process capture jobs', error));
   }
 
-  function runOnNewCondition(): void {
-    const previousConditions = conditions;
-    conditions = listRunConditions(runtime);
-    if (conditions.some((condition) => !previousConditions.includes(condition))) requestRun();
+  function runIfJobBecameSendable(jobs: CaptureJob[], previousJobs: CaptureJob[]): void {
+    const previousIds = listSendableJobIds(previousJobs);
+    if (listSendableJobIds(jobs).some((id) => !previousIds.includes(id))) requestRun();
+  }
+
+  function recheckWaitingJobs(): void {
+    const previousKey = accessKey;
+    accessKey = getAccessKey(runtime);
+    if (accessKey === previousKey) return;
+    for (const job of listUnfinishedJobs(runtime).filter(isWaitingForAccess))
+      void updateCaptureJob(runtime, job.id, { error: null });
   }
 
   const unsubscribeCallbacks = [
-    getCaptureJobs(runtime).state.subscribe(runOnNewCondition),
-    getServerStateCache(runtime).state.subscribe(runOnNewCondition),
-    getCompanionConsent(runtime).state.subscribe(runOnNewCondition),
-    runtime.clock.state.subscribe(runOnNewCondition),
+    getCaptureJobs(runtime).state.subscribe((state, previousState) =>
+      runIfJobBecameSendable(state.value, previousState.value),
+    ),
+    getServerStateCache(runtime).state.subscribe(recheckWaitingJobs),
+    getCompanionConsent(runtime).state.subscribe(recheckWaitingJobs),
+    runtime.clock.state.subscribe(recheckWaitingJobs),
     runtime.services.device.subscribeToResume(requestRun),
     runtime.database.subscribeToErase(() => deleteOrphanedFiles(runtime)),
   ];

@@ -1,3 +1,4 @@
+import { CallError } from '@dayfern/core/ports/callable';
 import {
   MAX_ABANDONED_REQUEST_COUNT,
   refundAbandonedRequestsCallable,
@@ -20,7 +21,8 @@ export async function refundAbandonedRequests(runtime: Runtime): Promise<void> {
     await callServer(runtime, refundAbandonedRequestsCallable, { requestIds });
     await storedIds.update((ids) => ids.filter((id) => !requestIds.includes(id)));
   } catch (error) {
-    console.warn('Failed to report abandoned requests', error);
+    const isOffline = error instanceof CallError && error.code === 'offline';
+    if (!isOffline) console.warn('Failed to report abandoned requests', error);
   }
 }
 

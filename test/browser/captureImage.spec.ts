@@ -1,0 +1,100 @@
+import { renderScreenshot } from '@dayfern/dev/eval/renderScreenshot';
+import { expect } from '@playwright/test';
+import sharp from 'sharp';
+import { expectTaskTitles, getButton, getSheet, openApp, openWorkbench } from './support/app';
+import { pickImage, saveCapture } from './support/capture';
+import { test } from './support/fixtures';
+import { buyPlus } from './support/plus';
+import { ports } from '../support/testAddresses';
+
+const UPLOAD_URL = '**/companion-extractFromImage';
+
+function renderNote() {
+  return renderScreenshot('note', ['call dentist, pay rent']);
+}
+
+test.describe('with Plus', () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page);
+    await buyPlus(page);
+  });
+
+  test('a screenshot reading "call dentist, pay rent" gives two candidates', async ({ page }) => {
+    await pickImage(page, await renderNote());
+    await getButton(page, 'Allow').click();
+    await expectTaskTitles(getSheet(page), ['Call dentist', 'Pay rent']);
+    await expect(page.getByText('“pay rent”')).toBeVisible();
+    await saveCapture(page, 'Save 2 tasks');
+    await expectTaskTitles(page, ['Call dentist', 'Pay rent']);
+  });
+
+  test('a dark chat screenshot gives its tasks without the chatter', async ({ page }) => {
+    const messages = ['Good morning', 'Can you book the car service?', 'Please pay the gas bill'];
+    await pickImage(page, await renderScreenshot('darkChat', messages));
+    await getButton(page, 'Allow').click();
+    await expectTaskTitles(getSheet(page), [
+      expect.stringMatching(/book the car service$/i),
+      'Pay the gas bill',
+    ]);
+  });
+
+  test('a photo is uploaded downscaled and without its metadata', async ({ page }) => {
+    const photo = await sharp({
+      create: { width: 2400, height: 1800, channels: 3, background: 'white' },
+    })
+      .withExif({ IFD0: { Artist: 'Sam' } })
+      .jpeg()
+      .toBuffer();
+    await pickImage(page, photo);
+    const upload = page.waitForRequest(UPLOAD_URL);
+    await getButton(page, 'Allow').click();
+
+    const { jpegBase64 } = (await upload).postDataJSON().data;
+    const metadata = await sharp(Buffer.from(jpegBase64, 'base64')).metadata();
+
+    expect(metadata).toMatchObject({ format: 'jpeg', width: 1826, height: 1369 });
+    expect(metadata.exif).toBeUndefined();
+  });
+
+  test('a corrupt image gets a message', async ({ page }) => {
+    await pickImage(page, Buffer.from('not an image'));
+    await expect(getSheet(page).getByRole('status')).toContainText('could not open that image');
+  });
+
+  test('a capture that loses the network finishes by itself after a reload', async ({ page }) => {
+    let network = 'online';
+    await page.route(
+      (url) => url.port === String(ports.functions),
+      (route) => {
+        const isUpload = route.request().url().endsWith('extractFromImage');
+        if (isUpload && network === 'online') network = 'dropped';
+        return network === 'dropped' ? route.abort('connectionreset') : route.continue();
+      },
+    );
+    await pickImage(page, await renderNote());
+    await getButton(page, 'Allow').click();
+    await expect(getSheet(page).getByRole('status')).toHaveText('Lisa needs a connection');
+    await page.reload();
+    await expect(getButton(page, 'Image, Lisa needs a connection')).toBeVisible();
+
+    network = 'restored';
+
+    await getButton(page, 'Image, 2 tasks ready to review').click();
+    await saveCapture(page, 'Save 2 tasks');
+    await expectTaskTitles(page, ['Call dentist', 'Pay rent']);
+  });
+});
+
+test('a free user types the tasks of a shared screenshot beside it', async ({ page }) => {
+  const { app, panel } = await openWorkbench(page);
+  const file = { name: 'note.jpg', mimeType: 'image/jpeg', buffer: await renderNote() };
+  await panel.getByLabel('Images').setInputFiles(file);
+  await expect(getButton(app, 'Upgrade')).toBeVisible();
+
+  await getButton(app, 'Type it myself').click();
+  await expect(app.getByRole('img', { name: 'Your image' })).toBeVisible();
+  await getSheet(app).getByRole('textbox').fill('Pay rent today');
+  await saveCapture(app, 'Save 1 task');
+
+  await expectTaskTitles(app, ['Pay rent']);
+});

@@ -1,0 +1,42 @@
+import { OFFLINE_CHROMIUM_ARGUMENTS } from '@dayfern/dev/scripts/offlineEnvironment';
+import { requireChromiumPath } from '@dayfern/dev/scripts/prerequisites';
+import { expect } from '@playwright/test';
+import { getButton, getSheet } from './app';
+
+/** Launch options for a microphone that beeps, or plays `wavPath` once for each recording. */
+export function getFakeMicrophoneOptions(wavPath) {
+  const args = [...OFFLINE_CHROMIUM_ARGUMENTS, '--use-fake-device-for-media-stream'];
+  if (wavPath) args.push(`--use-file-for-fake-audio-capture=${wavPath}%noloop`);
+  return { executablePath: requireChromiumPath(), args };
+}
+
+export async function startRecording(page) {
+  await getButton(page, 'Capture').click();
+  await getButton(page, 'Record').click();
+  await expect(page.getByRole('timer')).toBeVisible();
+}
+
+export async function waitForRecordedSeconds(page, secondCount) {
+  const readSeconds = async () => Number((await page.getByRole('timer').innerText()).slice(-2));
+  await expect.poll(readSeconds, { intervals: [100] }).toBeGreaterThanOrEqual(secondCount);
+}
+
+export async function recordVoiceNote(page, secondCount = 1) {
+  await startRecording(page);
+  await waitForRecordedSeconds(page, secondCount);
+  await getButton(page, 'Stop recording').click();
+}
+
+export async function pickImage(page, jpegBuffer) {
+  await getButton(page, 'Capture').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose an image').click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'image.jpg', mimeType: 'image/jpeg', buffer: jpegBuffer });
+}
+
+export async function saveCapture(app, buttonName) {
+  await getButton(app, buttonName).click();
+  await expect(getSheet(app)).toBeHidden();
+}
