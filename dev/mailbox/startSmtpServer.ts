@@ -16,12 +16,15 @@ export type ReceivedMail = {
 /** `mails` is ordered newest first. */
 type SmtpServer = { port: number; mails: readonly ReceivedMail[]; stop: StopService };
 
-/** Accepts mail for any address, keeps it in memory and relays nothing. */
+/** Keeps mail in memory and relays nothing. It refuses addresses that end in `.invalid`. */
 export async function startSmtpServer(port: number): Promise<SmtpServer> {
   const mails: ReceivedMail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo({ address }, _session, callback) {
+      callback(address.endsWith('.invalid') ? new Error('Domain does not exist') : null);
+    },
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         const to = envelope.rcptTo.map((recipient) => recipient.address).join(', ');

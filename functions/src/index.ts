@@ -1,4 +1,5 @@
 import { accountHandlers } from './account/accountHandlers';
+import { createPurgeSchedule } from './account/createPurgeSchedule';
 import { createAccountServices } from './adapters/createAccountServices';
 import { createCompanionServices } from './adapters/createCompanionServices';
 import { createCallableFunctions } from './callable/createCallableFunctions';
@@ -7,3 +8,4 @@ import { companionHandlers } from './companion/companionHandlers';
 export { ping } from './callable/ping';
 export const companion = createCallableFunctions(companionHandlers, createCompanionServices);
 export const account = createCallableFunctions(accountHandlers, createAccountServices);
+export const purgeDeletedAccounts = createPurgeSchedule(createAccountServices);

@@ -7,7 +7,11 @@ import {
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Timestamp } from '@dayfern/core/domain/time';
 import type { AccountErrorCode, CodeRequest } from '@dayfern/core/ports/accountCallables';
 import { CallError } from '@dayfern/core/ports/callable';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  type DocumentReference,
+  type DocumentSnapshot,
+} from 'firebase-admin/firestore';
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import { readWithRateLimits, type RateLimit } from '../usage/rateLimit';
@@ -91,36 +95,49 @@ export async function sendCode(context: AccountCallContext, email: string): Prom
   }
 }
 
+function requireUsableCode(snapshot: DocumentSnapshot, now: Timestamp): CodeDocument {
+  const stored = snapshot.data() as CodeDocument | undefined;
+  if (!stored || now >= stored.sentAt + CODE_LIFETIME_MINUTES * MINUTE_MS)
+    throw new CallError<AccountErrorCode>('codeExpired', 'No unexpired code exists for email');
+  if (stored.verifiedAt !== null || stored.attemptCount >= MAX_CODE_ATTEMPTS)
+    throw new CallError<AccountErrorCode>('codeUsedUp', 'The code is used or has no attempt left');
+  return stored;
+}
+
+/**
+ * An optimistic transaction: the write commits only if the document is unchanged since the read.
+ * Under `runTransaction`, concurrent attempts hold read locks that time each other out.
+ */
+async function recordAttempt(
+  reference: DocumentReference,
+  attemptHash: Buffer,
+  now: Timestamp,
+): Promise<Pick<CodeDocument, 'attemptCount' | 'verifiedAt'>> {
+  const snapshot = await reference.get();
+  const { attemptCount, codeHash } = requireUsableCode(snapshot, now);
+  const changes = {
+    attemptCount: attemptCount + 1,
+    verifiedAt: timingSafeEqual(attemptHash, codeHash) ? now : null,
+  };
+  try {
+    await reference.update(changes, { lastUpdateTime: snapshot.updateTime });
+    return changes;
+  } catch (error) {
+    if ((error as { code?: GrpcStatus }).code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+    return recordAttempt(reference, attemptHash, now);
+  }
+}
+
 /** Counts one attempt. The right code is invalidated, and marks `email` as verified for the caller. */
 export async function consumeCode(
   context: AccountCallContext,
   { email, code }: CodeRequest,
 ): Promise<void> {
-  const { firestore, getNow } = context.services;
   const reference = getCodeReference(context, email);
-
-  const attempt = await firestore.runTransaction(async (transaction) => {
-    const stored = (await transaction.get(reference)).data() as CodeDocument | undefined;
-    const now = getNow();
-    if (!stored || now >= stored.sentAt + CODE_LIFETIME_MINUTES * MINUTE_MS)
-      throw new CallError<AccountErrorCode>('codeExpired', 'No unexpired code exists for email');
-    if (stored.verifiedAt !== null || stored.attemptCount >= MAX_CODE_ATTEMPTS)
-      throw new CallError<AccountErrorCode>(
-        'codeUsedUp',
-        'The code is used or has no attempt left',
-      );
-
-    const isCorrect = timingSafeEqual(
-      await deriveKey(code, stored.salt, HASH_BYTES),
-      stored.codeHash,
-    );
-    const attemptCount = stored.attemptCount + 1;
-    transaction.update(reference, { attemptCount, verifiedAt: isCorrect ? now : null });
-    return { isCorrect, attemptCount };
-  });
-
-  // Thrown after the commit: an error inside the transaction would roll the attempt back.
-  if (!attempt.isCorrect) {
+  const now = context.services.getNow();
+  const { salt } = requireUsableCode(await reference.get(), now);
+  const attempt = await recordAttempt(reference, await deriveKey(code, salt, HASH_BYTES), now);
+  if (attempt.verifiedAt === null) {
     throw new CallError<AccountErrorCode>('wrongCode', 'The code does not match', {
       remainingAttempts: MAX_CODE_ATTEMPTS - attempt.attemptCount,
     });

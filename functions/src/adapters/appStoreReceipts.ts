@@ -38,7 +38,7 @@ const transactionSchema = v.object({
 type SignedTransaction = v.InferOutput<typeof transactionSchema>;
 
 function isIssuedBy(certificate: X509Certificate, issuer: X509Certificate): boolean {
-  return issuer.ca && certificate.checkIssued(issuer) && certificate.verify(issuer.publicKey);
+  return certificate.checkIssued(issuer) && certificate.verify(issuer.publicKey);
 }
 
 function isValidAt({ validFrom, validTo }: X509Certificate, instant: Timestamp): boolean {
@@ -48,7 +48,9 @@ function isValidAt({ validFrom, validTo }: X509Certificate, instant: Timestamp):
 function verifyChain([leaf, intermediate, root]: CertificateChain, rootFingerprint: string): void {
   assertReceipt(root.fingerprint256 === rootFingerprint, 'x5c does not end in the trusted root');
   assertReceipt(
-    isIssuedBy(intermediate, root) && intermediate.raw.includes(INTERMEDIATE_OID),
+    isIssuedBy(intermediate, root) &&
+      intermediate.ca &&
+      intermediate.raw.includes(INTERMEDIATE_OID),
     'x5c has an invalid intermediate certificate',
   );
   assertReceipt(

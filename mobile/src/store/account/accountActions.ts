@@ -39,13 +39,14 @@ export async function hasLocalContent({ records }: Runtime): Promise<boolean> {
   return records.state.getState().historyTasks.size > 0;
 }
 
-/** Requires that `verifyCode` has succeeded for `email`. */
-export function signIn(
+/** Follows a successful `verifyCode` for `email`. Resolves with whether the device is now bound. */
+export async function signIn(
   runtime: Runtime,
   email: string,
   strategy: SignInStrategy,
 ): Promise<boolean> {
-  return changeSession(runtime, { phase: 'signingIn', email, strategy, uid: null });
+  await changeSession(runtime, { phase: 'signingIn', email, strategy, uid: null });
+  return (await getAccountSession(runtime).read()).phase === 'bound';
 }
 
 export function cancelSignIn(runtime: Runtime): Promise<boolean> {

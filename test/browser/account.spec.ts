@@ -1,0 +1,129 @@
+import { createServerServices } from '@dayfern/functions/src/adapters/firebaseAdmin';
+import { expect } from '@playwright/test';
+import { createUniqueEmail, createWrongCode, readLatestCode } from '../support/mailbox';
+import {
+  deleteAccount,
+  getCodeField,
+  requestSignInCode,
+  signIn,
+  submitEmail,
+} from './support/account';
+import { addTasks, expectTaskTitles, getButton, getRow, getTaskRing, openApp } from './support/app';
+import { test } from './support/fixtures';
+
+/** Resolves with the address of a new account that holds one task. */
+async function bindWithTask(page, title) {
+  const email = createUniqueEmail();
+  await openApp(page);
+  await addTasks(page, title);
+  await signIn(page, email);
+  return email;
+}
+
+test('acceptance 9: tasks from device A appear on device B, and later edits arrive live', async ({
+  page,
+  secondDevice,
+}) => {
+  const email = await bindWithTask(page, 'Buy milk');
+  await openApp(secondDevice);
+  await signIn(secondDevice, email);
+  await expectTaskTitles(secondDevice, ['Buy milk']);
+
+  await addTasks(secondDevice, 'Pay rent');
+  await expectTaskTitles(page, ['Buy milk', 'Pay rent']);
+});
+
+test('acceptance 10: deleting the account empties Today and the server', async ({ page }) => {
+  const email = await bindWithTask(page, 'Buy milk');
+  const accounts = createServerServices().firestore.collection('users').where('email', '==', email);
+  const [account] = (await accounts.get()).docs;
+  expect((await account.ref.collection('tasks').get()).size).toBe(1);
+
+  await deleteAccount(page);
+  await expect(page.getByText('Your account is deleted.')).toBeVisible();
+  await expect(page.getByText('Nothing planned — add one thing.')).toBeVisible();
+  expect((await accounts.get()).size).toBe(0);
+  expect(await account.ref.listCollections()).toEqual([]);
+});
+
+test('Merge keeps the tasks of both devices', async ({ page, secondDevice }) => {
+  const email = await bindWithTask(page, 'Buy milk');
+  await openApp(secondDevice);
+  await addTasks(secondDevice, 'Pay rent');
+  await signIn(secondDevice, email, 'Merge');
+  await expect(getTaskRing(secondDevice, 'Buy milk')).toBeVisible();
+  await expect(getTaskRing(page, 'Pay rent')).toBeVisible();
+});
+
+test('sign-out empties the device, and Replace brings back only the account’s tasks', async ({
+  page,
+}) => {
+  const email = await bindWithTask(page, 'Buy milk');
+  await getButton(page, 'Settings').click();
+  await getRow(page, 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await expect(page.getByText('Nothing planned — add one thing.')).toBeVisible();
+
+  await addTasks(page, 'Pay rent');
+  await signIn(page, email, 'Replace');
+  await expectTaskTitles(page, ['Buy milk']);
+});
+
+test('a device whose account is deleted elsewhere keeps its tasks until the user erases them', async ({
+  page,
+  secondDevice,
+}) => {
+  const email = await bindWithTask(page, 'Buy milk');
+  await openApp(secondDevice);
+  await signIn(secondDevice, email);
+  await deleteAccount(secondDevice);
+
+  await expect(page.getByText('You are a guest again')).toBeVisible();
+  await expectTaskTitles(page, ['Buy milk']);
+  await getButton(page, 'Erase this device').click();
+  await getButton(page, 'Erase').click();
+  await expectTaskTitles(page, []);
+});
+
+test('the email can be changed after a restart', async ({ page }) => {
+  await bindWithTask(page, 'Buy milk');
+  await page.reload();
+  const newEmail = createUniqueEmail();
+  await getButton(page, 'Settings').click();
+  await getRow(page, 'Change email').click();
+  await submitEmail(page, newEmail);
+  await getCodeField(page).fill(await readLatestCode(newEmail));
+  await expect(page.getByText(newEmail, { exact: true })).toBeVisible();
+});
+
+test('after a wrong code, the right one is accepted when pasted with spaces', async ({ page }) => {
+  const email = createUniqueEmail();
+  await openApp(page);
+  await requestSignInCode(page, email);
+  const code = await readLatestCode(email);
+
+  await getCodeField(page).fill(createWrongCode(code));
+  await expect(page.getByRole('alert')).toHaveText('That code is wrong. You have 4 tries left.');
+  await getCodeField(page).fill(` ${code.slice(0, 3)} ${code.slice(3)}`);
+  await expect(page.getByText(email, { exact: true })).toBeVisible();
+});
+
+test('a new code can be requested once the countdown ends', async ({ page }) => {
+  await openApp(page, { time: Date.now() });
+  await requestSignInCode(page, createUniqueEmail());
+  await expect(page.getByRole('button', { name: /^Send a new code in \d+ s$/ })).toBeDisabled();
+  await page.clock.fastForward('01:00');
+  await expect(getButton(page, 'Send a new code')).toBeEnabled();
+});
+
+test('when the SMTP server refuses the mail, the user is told and can try again', async ({
+  page,
+}) => {
+  await openApp(page);
+  await getButton(page, 'Settings').click();
+  await getRow(page, 'Add an email for sync').click();
+  await page.getByRole('textbox', { name: 'Email' }).fill(`${createUniqueEmail()}.invalid`);
+  await getButton(page, 'Send code').click();
+  await expect(page.getByRole('alert')).toContainText('The email could not be sent.');
+  await submitEmail(page, createUniqueEmail());
+});

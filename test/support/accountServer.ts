@@ -1,0 +1,72 @@
+import { LOOPBACK_HOST } from '@dayfern/dev/addresses';
+import { createSigningIdentity, signTransaction } from '@dayfern/dev/testStore/signingIdentity';
+import { TEST_PRODUCT, toTransaction } from '@dayfern/dev/testStore/subscription';
+import { accountHandlers } from '@dayfern/functions/src/account/accountHandlers';
+import { verifyAppStoreReceipt } from '@dayfern/functions/src/adapters/appStoreReceipts';
+import { createServerServices } from '@dayfern/functions/src/adapters/firebaseAdmin';
+import { createSmtpMailer } from '@dayfern/functions/src/adapters/smtpMailer';
+import { runHandler } from '@dayfern/functions/src/callable/runHandler';
+import { randomUUID } from 'node:crypto';
+import { readLatestCode } from './mailbox';
+import { ports } from './testAddresses';
+
+const identity = await createSigningIdentity();
+
+function createCaller(services, { uid = randomUUID(), ipAddress = randomUUID() }) {
+  function call(name, data = null) {
+    const handler = accountHandlers.find(({ callable }) => callable.name === name);
+    return runHandler(handler, services, { uid, ipAddress, data, byteCount: 0 });
+  }
+
+  /** Resolves with the code from the delivered mail. */
+  async function requestCode(email) {
+    await call('requestCode', { email });
+    return readLatestCode(email);
+  }
+
+  return {
+    uid,
+    call,
+    requestCode,
+    readStatus: async () => (await call('getStatus')).account,
+    async signIn(email) {
+      await call('verifyCode', { email, code: await requestCode(email) });
+      return call('completeSignIn', { email });
+    },
+    async presentReceipt(
+      subscription,
+      { transfersOwnership = true, signedAt = services.getNow() } = {},
+    ) {
+      const token = await signTransaction(identity, toTransaction(subscription, signedAt));
+      const receipt = { store: 'appStore', token };
+      return (await call('verifyReceipt', { receipt, transfersOwnership })).account;
+    },
+  };
+}
+
+/** The account handlers in this process. Assign `now` to move their clock, and `smtpPort` to reroute mail. */
+export function createAccountServer() {
+  const server = {
+    now: Date.now(),
+    smtpPort: ports.smtp,
+    createCaller: (options = {}) => createCaller(server.services, options),
+    services: {
+      ...createServerServices(),
+      getNow: () => server.now,
+      dailyCodeLimitPerIp: 50,
+      mailer: createSmtpMailer(() => ({
+        url: `smtp://${LOOPBACK_HOST}:${server.smtpPort}`,
+        from: 'hello@dayfern.test',
+        requiresTls: false,
+      })),
+      receiptVerifiers: {
+        appStore: (token) =>
+          verifyAppStoreReceipt(token, {
+            ...TEST_PRODUCT,
+            rootFingerprint: identity.rootFingerprint,
+          }),
+      },
+    },
+  };
+  return server;
+}
