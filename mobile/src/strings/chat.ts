@@ -34,6 +34,7 @@ export const proposalStrings = {
   suggestedTask: 'Suggested task',
   add: 'Add',
   edit: 'Edit',
+  editTitle: 'New task',
   formatDetail: (scheduleParts: string[], sourceText: string): string =>
     scheduleParts.join(' · ') + (sourceText === '' ? '' : `\n“${sourceText}”`),
   taskOutcomes: { accepted: 'Added', dismissed: 'Dismissed' },

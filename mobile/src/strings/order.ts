@@ -2,7 +2,7 @@ import { formatTaskCount } from './common';
 
 export const orderStrings = {
   suggest: 'Suggest order',
-  title: 'Suggested order',
+  title: 'Lisa suggests',
   apply: 'Apply',
   keepMine: 'Keep mine',
   applied: 'Today has a new order.',

@@ -70,7 +70,7 @@ export const reviewOfferStrings = {
 export const movePromptStrings = {
   label: 'Moved a few times',
   question: 'That happens. Would one of these help?',
-  dismiss: 'Leave it',
+  dismiss: 'Keep it',
   removeDate: 'Take its date off',
   letGo: 'Let it go',
 };

@@ -1,9 +1,10 @@
 import { isWithinLength } from '@dayfern/core/logic/textLength';
 import { MAX_CHAT_MESSAGE_LENGTH } from '@dayfern/core/ports/companion';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHasPlus } from '../../store/plus/useHasPlus';
+import { useRuntime } from '../../store/runtime';
 import { chatStrings } from '../../strings/chat';
 import { ComposerBar } from '../../ui/ComposerBar';
 import { Pill, PillRow } from '../../ui/Pill';
@@ -25,10 +26,13 @@ function RemainingMessagesNote(): ReactNode {
 type Props = { canSend: boolean; onSend: (text: string) => void };
 
 export function ChatComposer({ canSend, onSend }: Props): ReactNode {
+  const { database } = useRuntime();
   const [text, setText] = useState('');
   const trimmedText = text.trim();
   const isTooLong = !isWithinLength(trimmedText, MAX_CHAT_MESSAGE_LENGTH);
   const canSubmit = canSend && trimmedText !== '' && !isTooLong;
+
+  useEffect(() => database.subscribeToErase(() => setText('')), [database]);
 
   function submitText(): void {
     if (!canSubmit) return;
@@ -74,6 +78,9 @@ export function ChatComposer({ canSend, onSend }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   composer: { gap: spacing.xs },
-  field: { maxHeight: sizes.multilineField + spacing.xl },
+  field: {
+    maxHeight: sizes.multilineField + spacing.xl,
+    paddingVertical: spacing.md + spacing.xxs,
+  },
   note: { marginBottom: -spacing.xs },
 });

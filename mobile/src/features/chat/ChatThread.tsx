@@ -1,21 +1,33 @@
 import type { ChatMessage } from '@dayfern/core/domain/chatMessage';
+import type { DayString } from '@dayfern/core/domain/time';
+import { isFirstMessageOfDay } from '@dayfern/core/logic/chat/chatDays';
 import { isUnanswered } from '@dayfern/core/logic/chat/chatTurns';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { toDayString } from '@dayfern/core/logic/days';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { getChatHistory } from '../../store/chat/chatHistory';
-import { useSettings } from '../../store/hooks';
+import { useDateFormatter, useSettings } from '../../store/hooks';
 import { useRuntime } from '../../store/runtime';
 import { chatStrings } from '../../strings/chat';
 import { commonStrings } from '../../strings/common';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { ScreenScrollView } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { contentColumn, spacing } from '../../ui/theme';
 import { RequestStatus } from '../companion/RequestStatus';
 import type { RequestHandle } from '../companion/useCompanionRequest';
 import { CompanionMessage } from './CompanionMessage';
 import { UserMessage } from './UserMessage';
+
+function DayLabel({ day }: { day: DayString }): ReactNode {
+  return (
+    <Text variant="caption" color="muted" isCentered style={styles.dayLabel}>
+      {useDateFormatter().formatRelativeDay(day)}
+    </Text>
+  );
+}
 
 type Props = { request: RequestHandle<unknown>; onRetry: (message: ChatMessage) => void };
 
@@ -46,10 +58,23 @@ export function ChatThread({ request, onRetry }: Props): ReactNode {
     );
   }
 
-  /** `rowIndex` counts from the newest message, whose failed request has its own Retry. */
-  function canRetryRow(rowIndex: number): boolean {
-    if (isThinking || (rowIndex === 0 && request.status === 'failed')) return false;
-    return isUnanswered(messages, messages.length - 1 - rowIndex);
+  function renderMessage({ item, index: rowIndex }: ListRenderItemInfo<ChatMessage>): ReactElement {
+    const index = messages.length - 1 - rowIndex;
+    // RequestStatus offers Retry for the newest message after a failure.
+    const hasFailureNotice = rowIndex === 0 && request.status === 'failed';
+    const canRetry = !isThinking && !hasFailureNotice && isUnanswered(messages, index);
+    return (
+      <View>
+        {isFirstMessageOfDay(item, messages[index - 1]) && (
+          <DayLabel day={toDayString(item.createdAt)} />
+        )}
+        {item.role === 'user' ? (
+          <UserMessage message={item} onRetry={canRetry ? onRetry : undefined} />
+        ) : (
+          <CompanionMessage message={item} />
+        )}
+      </View>
+    );
   }
 
   return (
@@ -60,13 +85,7 @@ export function ChatThread({ request, onRetry }: Props): ReactNode {
       aria-label={chatStrings.thread}
       tabIndex={0}
       data={[...messages].reverse()}
-      renderItem={({ item, index }) =>
-        item.role === 'user' ? (
-          <UserMessage message={item} onRetry={canRetryRow(index) ? onRetry : undefined} />
-        ) : (
-          <CompanionMessage message={item} />
-        )
-      }
+      renderItem={renderMessage}
       ListHeaderComponent={<RequestStatus request={request} />}
       ListFooterComponent={loadFailure}
       ListFooterComponentStyle={styles.loadFailure}
@@ -82,5 +101,6 @@ export function ChatThread({ request, onRetry }: Props): ReactNode {
 const styles = StyleSheet.create({
   // The list is inverted, so its end and its bottom padding are at the top of the screen.
   content: { ...contentColumn, flexGrow: 1, justifyContent: 'flex-end', paddingBottom: spacing.lg },
+  dayLabel: { paddingBottom: spacing.md },
   loadFailure: { paddingBottom: spacing.md },
 });

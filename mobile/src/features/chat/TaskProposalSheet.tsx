@@ -48,7 +48,7 @@ export function TaskProposalSheet({ proposal, onAdd }: Props): ReactNode {
 
   return (
     <Sheet
-      title={proposalStrings.suggestedTask}
+      title={proposalStrings.editTitle}
       onCancel={cancelEditing}
       action={{ label: proposalStrings.add, onPress: submitForm }}
     >
