@@ -4,8 +4,8 @@ type MoveCounts = { todayCount: number; laterCount: number; undatedCount: number
 
 function formatSummary({ todayCount, laterCount, undatedCount }: MoveCounts): string {
   return [
-    { count: todayCount, destination: 'for today' },
-    { count: laterCount, destination: 'in the coming days' },
+    { count: todayCount, destination: 'today' },
+    { count: laterCount, destination: 'soon' },
     { count: undatedCount, destination: 'with no day' },
   ]
     .filter(({ count }) => count > 0)
@@ -16,7 +16,7 @@ function formatSummary({ todayCount, laterCount, undatedCount }: MoveCounts): st
 export const freshStartStrings = {
   title: 'Fresh start',
   cardTitle: 'A lighter day?',
-  cardMessage: 'Some older tasks have gathered here. Keep a few and let the rest wait.',
+  cardMessage: 'Keep a few tasks from earlier and let the rest wait.',
   dismissCard: 'Dismiss Fresh start',
   formatSummary,
   explanation: 'Nothing is deleted. A task with no day waits in its list or the Inbox.',

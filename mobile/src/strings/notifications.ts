@@ -5,7 +5,7 @@ export const reminderStrings = {
   undatedBody: 'You asked to be reminded.',
   done: 'Done',
   snooze: 'Snooze',
-  formatCompleted: (title: string): string => `Done: ${title}`,
+  completed: 'Marked as done.',
   formatSnoozed: (time: string): string => `Snoozed until ${time}.`,
 };
 

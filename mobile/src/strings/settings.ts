@@ -8,6 +8,7 @@ export const settingsStrings = {
   memoryNeedsPlus: 'Part of Dayfern Plus.',
   memoryItems: 'What Lisa remembers',
   proactive: 'Proactive reminders',
+  proactiveHint: 'At most two nudges a day.',
   proactiveWarning: 'Notifications are off, so these appear only in the app.',
   notifications: 'Notifications',
   permissions: {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createTask } from '../../domain/task';
-import { findMatchExcerpt, searchTasks } from './searchTasks';
+import { cacheSearchTextBatch, findMatchExcerpt, searchTasks } from './searchTasks';
 
 function createTitledTask(title, fields = {}) {
   return createTask({ id: title, title, source: 'typed', ...fields }, 0);
@@ -43,9 +43,10 @@ test('a Devanagari vowel sign is not treated as an accent', () => {
   expect(isMatch(createTitledTask('कम'), 'काम')).toBe(false);
 });
 
-test('an edited task matches its new title', () => {
-  searchTasks([REPORT], 'invoice', 1);
-  expect(isMatch({ ...REPORT, title: 'Send the invoice' }, 'invoice')).toBe(true);
+test('a search covers both the cached and the uncached tasks', () => {
+  const tasks = ['Buy milk', 'Call Jo', 'Buy tea'].map((title) => createTitledTask(title));
+  cacheSearchTextBatch(tasks, 2);
+  expect(searchTasks(tasks, 'buy', 3).map((task) => task.title)).toEqual(['Buy milk', 'Buy tea']);
 });
 
 test('the matches keep their order and stop at the limit', () => {

@@ -5,21 +5,30 @@ const WHITESPACE = /\s+/;
 const EXCERPT_WORDS_BEFORE_MATCH = 2;
 const EXCERPT_WORD_COUNT = 20;
 
-// An edit replaces the task object, so an entry is never stale.
-const searchTextCache = new WeakMap<Task, string>();
+// Keyed by task array, which an edit replaces. A lookup per task would dominate a long scan.
+const searchTextsCache = new WeakMap<readonly Task[], string[]>();
 
 function listDetailTexts(task: Task): string[] {
   return [task.notes, ...task.steps.map((step) => step.title)];
 }
 
-/** The normalized title, notes and steps of `task`, computed once per task object. */
-export function getSearchText(task: Task): string {
-  let text = searchTextCache.get(task);
-  if (text === undefined) {
-    text = normalizeSearchText([task.title, ...listDetailTexts(task)].join('\n'));
-    searchTextCache.set(task, text);
-  }
-  return text;
+function buildSearchText(task: Task): string {
+  return normalizeSearchText([task.title, ...listDetailTexts(task)].join('\n'));
+}
+
+/** The search texts of a prefix of `tasks`, in the same order. Callers append to it. */
+function getSearchTexts(tasks: readonly Task[]): string[] {
+  const texts = searchTextsCache.get(tasks) ?? [];
+  searchTextsCache.set(tasks, texts);
+  return texts;
+}
+
+/** Caches the text of up to `batchSize` more of `tasks`. Returns false if none was left. */
+export function cacheSearchTextBatch(tasks: readonly Task[], batchSize: number): boolean {
+  const texts = getSearchTexts(tasks);
+  const batch = tasks.slice(texts.length, texts.length + batchSize);
+  texts.push(...batch.map(buildSearchText));
+  return batch.length > 0;
 }
 
 function parseQuery(query: string): string[] {
@@ -33,10 +42,11 @@ export function searchTasks(tasks: readonly Task[], query: string, limit: number
   const terms = parseQuery(query);
   if (terms.length === 0) return [];
 
+  const texts = getSearchTexts(tasks);
   const matches: Task[] = [];
-  for (const task of tasks) {
+  for (const [index, task] of tasks.entries()) {
     if (matches.length >= limit) break;
-    const text = getSearchText(task);
+    const text = (texts[index] ??= buildSearchText(task));
     if (terms.every((term) => text.includes(term))) matches.push(task);
   }
   return matches;

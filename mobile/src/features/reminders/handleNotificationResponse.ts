@@ -30,7 +30,7 @@ async function respondToReminder(
   if (!task || action === 'open') {
     void openTaskDetail(reminder.taskId);
   } else if (action === 'done') {
-    showUndoToast(reminderStrings.formatCompleted(task.title), completeTask(runtime, task.id));
+    showUndoToast(reminderStrings.completed, completeTask(runtime, task.id));
   } else {
     const time = toTimeString(await snoozeReminder(runtime, reminder));
     showToast(reminderStrings.formatSnoozed(getRuntimeDateFormatter(runtime).formatTime(time)));

@@ -4,7 +4,7 @@ import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View, type FlatList } from 'react-native';
 import { useRecords } from '../../store/hooks';
 import { selectTask } from '../../store/records/selectors';
-import { selectSearchableDoneTasks } from '../../store/search/searchableTasks';
+import { searchDoneTasks } from '../../store/search/taskSearch';
 import { historyStrings, todayStrings } from '../../strings/planner';
 import { searchStrings } from '../../strings/search';
 import { Icon } from '../../ui/Icon';
@@ -50,7 +50,7 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
 
   const openTaskIds = useOpenTaskIds((openTasks) => searchTasks(openTasks, query, limit));
   const doneTaskIds = useDoneTaskIds((records) =>
-    searchTasks(selectSearchableDoneTasks(records), query, limit - openTaskIds.length),
+    searchDoneTasks(records, query, limit - openTaskIds.length),
   );
 
   useEffect(() => {

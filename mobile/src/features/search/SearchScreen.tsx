@@ -2,9 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useRecords } from '../../store/hooks';
-import { selectAllTasks } from '../../store/records/selectors';
-import { useRuntime } from '../../store/runtime';
-import { warmUpSearchCache } from '../../store/search/searchableTasks';
+import { warmUpSearchCache } from '../../store/search/taskSearch';
 import { commonStrings } from '../../strings/common';
 import { searchStrings } from '../../strings/search';
 import { IconButton } from '../../ui/IconButton';
@@ -48,15 +46,11 @@ function SearchField({ query, onChange }: FieldProps): ReactNode {
 }
 
 export function SearchScreen(): ReactNode {
-  const { records } = useRuntime();
-  const isHistoryLoaded = useRecords((state) => state.isHistoryLoaded);
+  const records = useRecords((state) => state);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
 
-  useEffect(
-    () => warmUpSearchCache(selectAllTasks(records.state.getState())),
-    [records, isHistoryLoaded],
-  );
+  useEffect(() => warmUpSearchCache(records), [records]);
 
   return (
     <Screen title={commonStrings.search}>

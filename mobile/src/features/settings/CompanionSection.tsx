@@ -64,6 +64,7 @@ function ProactiveSwitch(): ReactNode {
     <SwitchRow
       icon={Sparkles}
       label={settingsStrings.proactive}
+      hint={settingsStrings.proactiveHint}
       warning={isBlocked ? settingsStrings.proactiveWarning : undefined}
       isOn={proactiveOn}
       onChange={setProactive}
