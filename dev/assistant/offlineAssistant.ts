@@ -14,7 +14,7 @@ export const offlineAssistant: Assistant = {
     normalizeTranscript(await recognizeSpeech(recording, signal)),
   extractFromTranscript: async (transcript, context) => extractTasks(transcript, 'speech', context),
   extractFromImage: async (jpeg, context) =>
-    extractTasks(normalizeImageText(await recognizeText(jpeg)), 'writing', context),
+    extractTasks(normalizeImageText(await recognizeText(jpeg)), 'document', context),
   suggestOrder: async (tasks, context) => suggestOrder(tasks, context),
   replyToChat: async (input, context) => replyToChat(input, context),
   writeReviewNote: async (input, context) => writeReviewNote(input, context),

@@ -5,20 +5,24 @@ const OUTPUT_DPI = 300;
 const WINDOW_SIZE = 45;
 // The range of grey levels that JPEG noise gives to one flat colour.
 const NOISE_TOLERANCE = 12;
+const MIN_PADDING_WIDTH = 8;
 const CONTRAST_GAIN = 2;
 const WHITE = 255;
 
 type FlatRun = { start: number; end: number; level: number };
 
-function findFlatRuns(row: Buffer): FlatRun[] {
+/** Runs of one colour that are too long for a stroke, or that the median found to be background. */
+function findBackgroundRuns(sourceRow: Buffer, outputRow: Uint8Array): FlatRun[] {
   const runs: FlatRun[] = [];
   let start = 0;
-  for (let end = 1; end <= row.length; end += 1) {
-    if (end < row.length && Math.abs(row.readUInt8(end) - row.readUInt8(start)) <= NOISE_TOLERANCE)
-      continue;
-    const isMargin = start === 0 || end === row.length;
-    if (isMargin || end - start >= WINDOW_SIZE) {
-      runs.push({ start, end, level: row.readUInt8(Math.floor((start + end) / 2)) });
+  for (let end = 1; end <= sourceRow.length; end += 1) {
+    const levelChange = Math.abs((sourceRow[end] ?? Infinity) - sourceRow.readUInt8(start));
+    if (levelChange <= NOISE_TOLERANCE) continue;
+
+    const middle = Math.floor((start + end) / 2);
+    const matchesMedian = (outputRow[middle] ?? 0) >= WHITE - CONTRAST_GAIN * NOISE_TOLERANCE;
+    if (end - start >= (matchesMedian ? MIN_PADDING_WIDTH : WINDOW_SIZE)) {
+      runs.push({ start, end, level: sourceRow.readUInt8(middle) });
     }
     start = end;
   }
@@ -28,7 +32,7 @@ function findFlatRuns(row: Buffer): FlatRun[] {
 /** The median misjudges the rounded corners of a bubble, which would be read as brackets. */
 function eraseBubbleEdges(sourceRow: Buffer, outputRow: Uint8Array): void {
   let previousRun: FlatRun | undefined;
-  for (const run of findFlatRuns(sourceRow)) {
+  for (const run of findBackgroundRuns(sourceRow, outputRow)) {
     outputRow.fill(WHITE, run.start, run.end);
     if (
       previousRun &&

@@ -37,7 +37,8 @@ export type CompanionErrorCode =
   | 'recordingTooLong';
 
 const requestIdSchema = v.pipe(v.string(), v.uuid());
-const identifierSchema = v.pipe(v.string(), v.regex(/^[\w+/-]{1,64}$/));
+// Android can report a zone such as "GMT+02:00".
+const identifierSchema = v.pipe(v.string(), v.regex(/^[\w+/:-]{1,64}$/));
 
 const contextSchema = v.strictObject({
   requestId: requestIdSchema,

@@ -4,7 +4,7 @@ export type ChatPhrases = {
   startWith(titles: string): string;
   continueWith(titles: string): string;
   postpone(titles: string): string;
-  offerFirstStep(titles: string): string;
+  offerFirstStep(subject: string): string;
   emptyDay: string;
   nothingCanWait: string;
   taskOffer: string;
@@ -20,7 +20,7 @@ export const CHAT_PHRASES: Record<Tone, ChatPhrases> = {
     startWith: (titles) => `You could begin with ${titles}.`,
     continueWith: (titles) => `After that, ${titles}, at your own pace.`,
     postpone: (titles) => `${titles} can wait, if you would like a lighter day.`,
-    offerFirstStep: (titles) => `${titles} sounds heavy. Would a small first step help?`,
+    offerFirstStep: (subject) => `${subject} sounds heavy. Would a small first step help?`,
     emptyDay: 'Nothing is planned for today. One small thing would be plenty.',
     nothingCanWait: 'What is here belongs to today, and one thing at a time is enough.',
     taskOffer: 'Here is what I heard. Add whatever feels right.',
@@ -34,7 +34,7 @@ export const CHAT_PHRASES: Record<Tone, ChatPhrases> = {
     startWith: (titles) => `Start with ${titles}.`,
     continueWith: (titles) => `Then ${titles}.`,
     postpone: (titles) => `${titles} can wait.`,
-    offerFirstStep: (titles) => `Start ${titles} with one small step.`,
+    offerFirstStep: (subject) => `${subject} needs only a small first step.`,
     emptyDay: 'Nothing is planned for today.',
     nothingCanWait: 'What is here belongs to today.',
     taskOffer: 'Add what you want to keep.',
@@ -48,7 +48,7 @@ export const CHAT_PHRASES: Record<Tone, ChatPhrases> = {
     startWith: (titles) => `${titles} has volunteered to go first.`,
     continueWith: (titles) => `Waiting in the wings: ${titles}.`,
     postpone: (titles) => `${titles} can wait, and will not even sulk.`,
-    offerFirstStep: (titles) => `${titles} is mostly bark. Shall we sneak up on it?`,
+    offerFirstStep: (subject) => `${subject} is mostly bark. Shall we sneak up on it?`,
     emptyDay: 'Today is a blank page, and it rather suits you.',
     nothingCanWait: 'Everything here has a ticket for today. One at a time, though.',
     taskOffer: 'Caught before it flew off. Add what you like.',

@@ -14,7 +14,7 @@ const FILLER_SUFFIX = /(?:,? (?:and|then|please|thanks|too|as well|to my (?:list
 const INTENT_PREFIX = new RegExp(`^(?:${INTENT_PHRASE}|add(?: a task(?: to)?)?:?|-) `, 'i');
 const REQUEST_PREFIX = new RegExp(`^${REQUEST_PHRASE} `, 'i');
 const ACTION_PREFIX = new RegExp(
-  `^(?!do (?:you|i|we|not)\\b)${ACTION_VERB} (?!me\\b|is |was )`,
+  `^(?!(?:do (?:you|i|we|not)|(?:tell|give) me|take care$)\\b)${ACTION_VERB} (?!is |was )`,
   'i',
 );
 const CORRECTION_PREFIX = new RegExp(`^${CORRECTION_PHRASE} `, 'i');
@@ -24,8 +24,7 @@ const REMARK = new RegExp(`\\b${REMARK_WORD}\\b`, 'i');
 // The quick-add parser never empties a title, so date words alone are parsed after this one.
 const PLACEHOLDER_TITLE = 'Task';
 
-/** Speech is addressed to the app, so "dentist on Monday" is a task there even without a verb. */
-type TextSource = 'speech' | 'writing';
+type TextSource = 'speech' | 'message' | 'document';
 
 function stripFiller(text: string): string {
   return text.replace(FILLER_PREFIX, '').replace(FILLER_SUFFIX, '');
@@ -47,11 +46,23 @@ function applyCorrection(
 }
 
 /** The words of `clause` that describe a task, or null if it describes none. */
-function findTaskPhrase(clause: string, source: TextSource): string | null {
+function findTaskPhrase(
+  clause: string,
+  source: TextSource,
+  options: QuickAddOptions,
+): string | null {
   const request = stripFiller(clause.replace(REQUEST_PREFIX, ''));
-  if (INTENT_PREFIX.test(request)) return stripFiller(request.replace(INTENT_PREFIX, ''));
+  if (INTENT_PREFIX.test(request)) {
+    const remainder = stripFiller(request.replace(INTENT_PREFIX, ''));
+    return findTaskPhrase(remainder, source, options) ?? remainder;
+  }
   if (ACTION_PREFIX.test(request)) return request;
-  return source === 'speech' && clause.includes(' ') && !REMARK.test(clause) ? clause : null;
+  if (source === 'document' || REMARK.test(clause)) return null;
+
+  // "Dentist on Monday" needs no verb when it is addressed to Lisa, and a spoken verb may be misheard.
+  const isTask =
+    source === 'speech' ? clause.includes(' ') : parseQuickAdd(clause, options).dueDate !== null;
+  return isTask ? clause : null;
 }
 
 export function extractTasks(
@@ -75,7 +86,7 @@ export function extractTasks(
       } else if (isDatePhrase(clause, options)) {
         leadingDatePhrase = clause;
       } else {
-        const phrase = findTaskPhrase(clause, source);
+        const phrase = findTaskPhrase(clause, source, options);
         if (!phrase) continue;
         const task = parseQuickAdd(`${phrase} ${leadingDatePhrase}`, options);
         const sourceText = `${leadingDatePhrase} ${clause}`.trim();

@@ -3,7 +3,8 @@ import { ACTION_VERB } from './vocabulary';
 // A line shorter than this ended by choice, not at the edge of its column.
 const MIN_WRAPPED_LINE_LENGTH = 20;
 
-const LIST_MARKER = /^(?:[-–—•·*+«»©®]|\[ ?\]|\d{1,2}[.)]) +/;
+/** Bullets, numbers and empty boxes, with the characters that Tesseract mistakes them for. */
+const LIST_MARKER = /^(?:[-–—•·*+«»©O]|\[ ?[\]1]|\d{1,2}[.)]) +/;
 const ACTION_PREFIX = new RegExp(`^${ACTION_VERB} `);
 const UNFINISHED_SUFFIX = /\b(?:a|the|to|on|by|at|for|with|and|you|my|your|next|every)$/;
 

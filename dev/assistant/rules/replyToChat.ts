@@ -59,7 +59,7 @@ function proposeTasks(
     };
   }
 
-  const mentionedTasks = extractTasks(message, 'writing', context);
+  const mentionedTasks = extractTasks(message, 'message', context);
   if (mentionedTasks.length === 0) return null;
   const proposedTasks = mentionedTasks.filter(
     ({ title, dueDate }) =>

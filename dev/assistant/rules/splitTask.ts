@@ -46,7 +46,7 @@ const STEP_TEMPLATES: StepTemplate[] = [
 /** Prefers the actions that the task's own notes or title list. */
 export function splitTask({ title, notes }: SharedTask, context: JobContext): string[] {
   for (const text of [notes, title]) {
-    const actions = extractTasks(text, 'writing', context);
+    const actions = extractTasks(text, 'document', context);
     if (actions.length > 1) return actions.map((action) => action.title);
   }
   for (const { titlePattern, listSteps } of STEP_TEMPLATES) {

@@ -3,16 +3,23 @@ import { CallError } from '@dayfern/core/ports/callable';
 import {
   HttpsError,
   onCall,
+  type CallableOptions,
   type CallableRequest,
   type FunctionsErrorCode,
   type HttpsFunction,
 } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import type { ServerServices } from '../serverServices';
+import { getCallerAddress } from './callerAddress';
+import { isDecodable } from './isDecodable';
 import { runHandler, type Handler, type IncomingCall } from './runHandler';
 
 // Well above the model timeout: a function killed at this limit cannot refund the use.
 const FUNCTION_TIMEOUT_SECONDS = 120;
+
+const LARGE_REQUEST_BYTES = 2 ** 20;
+// By default one instance serves 80 requests in 256 MiB, which a few recordings would exhaust.
+const LARGE_REQUEST_OPTIONS: CallableOptions = { memory: '1GiB', concurrency: 10 };
 
 const STATUS_BY_ERROR_CODE: Record<string, FunctionsErrorCode> = {
   unauthenticated: 'unauthenticated',
@@ -29,11 +36,9 @@ const STATUS_BY_ERROR_CODE: Record<string, FunctionsErrorCode> = {
 const LOGGED_ERROR_CODES = ['notConfigured', 'modelFailed', 'serviceBusy', 'timeout'];
 
 function toIncomingCall({ auth, data, rawRequest }: CallableRequest): IncomingCall {
-  // Google's front end appends the caller's address. Earlier entries come from the caller.
-  const forwardedAddress = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
   return {
     uid: auth?.uid,
-    ipAddress: forwardedAddress ?? rawRequest.ip ?? 'unknown',
+    ipAddress: getCallerAddress(rawRequest.get('x-forwarded-for'), rawRequest.ip),
     data,
     byteCount: rawRequest.rawBody.length,
   };
@@ -58,6 +63,22 @@ function toHttpsError(functionName: string, error: unknown): HttpsError {
   });
 }
 
+function refuseUndecodableRequests(
+  functionName: string,
+  httpsFunction: HttpsFunction,
+): HttpsFunction {
+  function handleRequest(...[request, response]: Parameters<HttpsFunction>): void | Promise<void> {
+    if (isDecodable(request.body)) return httpsFunction(request, response);
+    const error = toHttpsError(
+      functionName,
+      new CallError('invalidRequest', 'Request is nested too deeply or has an @type key'),
+    );
+    response.status(error.httpErrorCode.status).json({ error });
+  }
+  // Deployment reads the trigger and the options from the function's properties.
+  return Object.assign(handleRequest, httpsFunction);
+}
+
 /** Function name to function. `createServices` runs on the first call, not during deployment. */
 export function createCallableFunctions<Services extends ServerServices>(
   handlers: readonly Handler<Services>[],
@@ -66,13 +87,19 @@ export function createCallableFunctions<Services extends ServerServices>(
   const getServices = memoizeLatest(createServices);
 
   function createFunction(handler: Handler<Services>): HttpsFunction {
-    return onCall({ timeoutSeconds: FUNCTION_TIMEOUT_SECONDS }, async (request) => {
+    const { name, maxRequestBytes } = handler.callable;
+    const options = {
+      timeoutSeconds: FUNCTION_TIMEOUT_SECONDS,
+      ...(maxRequestBytes > LARGE_REQUEST_BYTES && LARGE_REQUEST_OPTIONS),
+    };
+    const callableFunction = onCall(options, async (request) => {
       try {
         return await runHandler(handler, getServices(), toIncomingCall(request));
       } catch (error) {
-        throw toHttpsError(handler.callable.name, error);
+        throw toHttpsError(name, error);
       }
     });
+    return refuseUndecodableRequests(name, callableFunction);
   }
 
   return Object.fromEntries(

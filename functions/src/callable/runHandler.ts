@@ -2,6 +2,7 @@ import type { AccountStatus } from '@dayfern/core/domain/account';
 import { CallError, type Callable, type CallableResponse } from '@dayfern/core/ports/callable';
 import { readOrCreateAccount } from '../account/accountDocument';
 import type { ServerServices } from '../serverServices';
+import { addErrorDetails } from './addErrorDetails';
 import { parseRequest } from './parseRequest';
 
 export type IncomingCall = {
@@ -11,32 +12,42 @@ export type IncomingCall = {
   byteCount: number;
 };
 
-export type CallContext<Services> = {
-  uid: string;
-  ipAddress: string;
-  account: AccountStatus;
-  services: Services;
-};
+type SignedInCall<Services> = { uid: string; ipAddress: string; services: Services };
 
-/** `account` is set when the handler changed the account document. */
-export type HandlerResult<Reply> = { reply: Reply; account?: AccountStatus };
+export type CallContext<Services> = SignedInCall<Services> & { account: AccountStatus };
 
 export interface Handler<Services, Request = unknown, Reply = unknown> {
   callable: Callable<Request, Reply>;
-  handleRequest(request: Request, context: CallContext<Services>): Promise<HandlerResult<Reply>>;
+  /** Must refuse a deleted account. `defineHandler` and `defineMeteredHandler` both do. */
+  handleRequest(
+    request: Request,
+    call: SignedInCall<Services>,
+  ): Promise<{ reply: Reply; account: AccountStatus }>;
 }
 
-export function defineHandler<Services, Request, Reply>(
+/** Reads the account first. `createReply` returns `account` only if it changed the document. */
+export function defineHandler<Services extends ServerServices, Request, Reply>(
   callable: Callable<Request, Reply>,
-  handleRequest: (
+  createReply: (
     request: Request,
     context: CallContext<Services>,
-  ) => Promise<HandlerResult<NoInfer<Reply>>>,
+  ) => Promise<{ reply: NoInfer<Reply>; account?: AccountStatus }>,
 ): Handler<Services, Request, Reply> {
-  return { callable, handleRequest };
+  return {
+    callable,
+    async handleRequest(request, call) {
+      const account = await readOrCreateAccount(call.services.firestore, call.uid);
+      try {
+        const result = await createReply(request, { ...call, account });
+        return { reply: result.reply, account: result.account ?? account };
+      } catch (error) {
+        throw addErrorDetails(error, { account });
+      }
+    },
+  };
 }
 
-/** The checks common to every callable: signed in, valid request, account not deleted. */
+/** The entry of every callable. Refuses a caller that is not signed in, and an invalid request. */
 export async function runHandler<Services extends ServerServices, Request, Reply>(
   handler: Handler<Services, Request, Reply>,
   services: Services,
@@ -45,20 +56,10 @@ export async function runHandler<Services extends ServerServices, Request, Reply
   if (uid === undefined) throw new CallError('unauthenticated', 'Request has no ID token');
 
   const request = parseRequest(handler.callable, data, byteCount);
-  const account = await readOrCreateAccount(services.firestore, uid);
   try {
-    const result = await handler.handleRequest(request, { uid, ipAddress, account, services });
-    return {
-      reply: result.reply,
-      account: result.account ?? account,
-      serverTime: services.getNow(),
-    };
+    const result = await handler.handleRequest(request, { uid, ipAddress, services });
+    return { ...result, serverTime: services.getNow() };
   } catch (error) {
-    if (!(error instanceof CallError)) throw error;
-    throw new CallError<string>(error.code, error.message, {
-      account,
-      serverTime: services.getNow(),
-      ...error.details,
-    });
+    throw addErrorDetails(error, { serverTime: services.getNow() });
   }
 }

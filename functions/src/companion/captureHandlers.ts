@@ -7,11 +7,11 @@ import {
   transcribeVoiceCallable,
   type CompanionErrorCode,
 } from '@dayfern/core/ports/companion';
-import { defineHandler, type CallContext } from '../callable/runHandler';
+import type { CallContext } from '../callable/runHandler';
 import type { JobContext, ProposedTask, Recording } from './assistant';
 import { clampCandidates } from './clampReplies';
 import type { CompanionServices } from './companionServices';
-import { runMeteredJob } from './runMeteredJob';
+import { defineMeteredHandler } from './defineMeteredHandler';
 
 // A recorder that stops at the limit writes slightly more than the limit.
 const RECORDING_TOLERANCE_SECONDS = 3;
@@ -75,23 +75,23 @@ function toCaptureReply(tasks: ProposedTask[], context: JobContext): { candidate
   return { candidates };
 }
 
-export const transcribeVoiceHandler = defineHandler(
+export const transcribeVoiceHandler = defineMeteredHandler(
   transcribeVoiceCallable,
-  (request, call: CallContext<CompanionServices>) =>
-    runMeteredJob('voice', request.context, call, async (context) => {
-      const { assistant } = call.services;
-      const recording = await decodeRecording(request.audioBase64, call);
-      const transcript = await assistant.transcribeRecording(recording, context);
-      assertContainsSpeech(transcript);
-      return toCaptureReply(await assistant.extractFromTranscript(transcript, context), context);
-    }),
+  () => 'voice',
+  async ({ audioBase64 }, context, call) => {
+    const { assistant } = call.services;
+    const recording = await decodeRecording(audioBase64, call);
+    const transcript = await assistant.transcribeRecording(recording, context);
+    assertContainsSpeech(transcript);
+    return toCaptureReply(await assistant.extractFromTranscript(transcript, context), context);
+  },
 );
 
-export const extractFromImageHandler = defineHandler(
+export const extractFromImageHandler = defineMeteredHandler(
   extractFromImageCallable,
-  (request, call: CallContext<CompanionServices>) =>
-    runMeteredJob('image', request.context, call, async (context) => {
-      const jpeg = decodeJpeg(request.jpegBase64);
-      return toCaptureReply(await call.services.assistant.extractFromImage(jpeg, context), context);
-    }),
+  () => 'image',
+  async ({ jpegBase64 }, context, { services }) => {
+    const tasks = await services.assistant.extractFromImage(decodeJpeg(jpegBase64), context);
+    return toCaptureReply(tasks, context);
+  },
 );

@@ -5,42 +5,36 @@ import {
   splitTaskCallable,
   suggestOrderCallable,
 } from '@dayfern/core/ports/companion';
-import { defineHandler, type CallContext } from '../callable/runHandler';
 import { clampChatReply, clampOrderReply, clampProse, clampStepTitles } from './clampReplies';
-import type { CompanionServices } from './companionServices';
-import { runMeteredJob } from './runMeteredJob';
+import { defineMeteredHandler } from './defineMeteredHandler';
 
-export const suggestOrderHandler = defineHandler(
+export const suggestOrderHandler = defineMeteredHandler(
   suggestOrderCallable,
-  (request, call: CallContext<CompanionServices>) =>
-    runMeteredJob('order', request.context, call, async (context) => {
-      const reply = await call.services.assistant.suggestOrder(request.tasks, context);
-      return clampOrderReply(reply, request.tasks);
-    }),
+  () => 'order',
+  async ({ tasks }, context, { services }) =>
+    clampOrderReply(await services.assistant.suggestOrder(tasks, context), tasks),
 );
 
-export const chatHandler = defineHandler(
+export const chatHandler = defineMeteredHandler(
   chatCallable,
-  ({ context: requestContext, ...input }, call: CallContext<CompanionServices>) =>
-    runMeteredJob('chat', requestContext, call, async (context) =>
-      clampChatReply(await call.services.assistant.replyToChat(input, context), context),
-    ),
+  () => 'chat',
+  async (input, context, { services }) =>
+    clampChatReply(await services.assistant.replyToChat(input, context), context),
 );
 
-export const generateReviewHandler = defineHandler(
+export const generateReviewHandler = defineMeteredHandler(
   generateReviewCallable,
-  ({ context: requestContext, ...input }, call: CallContext<CompanionServices>) =>
-    runMeteredJob(`${input.kind}Review`, requestContext, call, async (context) => {
-      const noteText = await call.services.assistant.writeReviewNote(input, context);
-      return { noteText: clampProse(noteText, MAX_REVIEW_NOTE_LENGTH) };
-    }),
+  ({ kind }) => `${kind}Review`,
+  async (input, context, { services }) => {
+    const noteText = await services.assistant.writeReviewNote(input, context);
+    return { noteText: clampProse(noteText, MAX_REVIEW_NOTE_LENGTH) };
+  },
 );
 
-export const splitTaskHandler = defineHandler(
+export const splitTaskHandler = defineMeteredHandler(
   splitTaskCallable,
-  (request, call: CallContext<CompanionServices>) =>
-    runMeteredJob('chat', request.context, call, async (context) => {
-      const stepTitles = await call.services.assistant.splitTask(request.task, context);
-      return { stepTitles: clampStepTitles(stepTitles) };
-    }),
+  () => 'chat',
+  async ({ task }, context, { services }) => ({
+    stepTitles: clampStepTitles(await services.assistant.splitTask(task, context)),
+  }),
 );

@@ -13,7 +13,7 @@ const MAX_RECENT_CHARGE_COUNT = 30;
 
 export type Charge = { requestId: string; feature: AiFeature };
 
-/** The bookkeeping behind `aiUsage`. It starts again with each usage day. */
+/** The server's own state for `aiUsage`, stored beside it in the account document. */
 export type UsageLedger = {
   /** The IANA zone in which the usage day began; null before the first use. */
   timeZone: string | null;
@@ -51,7 +51,10 @@ function advanceUsageDay(usage: Usage, timeZone: string, now: Timestamp): Usage 
   if (!hasDayEnded) return usage;
 
   const aiUsage = { ...GUEST_ACCOUNT_STATUS.aiUsage, date: getDayInZone(now, timeZone) };
-  return { account: { ...account, aiUsage }, ledger: { ...EMPTY_LEDGER, timeZone } };
+  return {
+    account: { ...account, aiUsage },
+    ledger: { ...ledger, timeZone, recentCharges: [], abandonedRefundCount: 0 },
+  };
 }
 
 function addToUseCount(account: AccountStatus, feature: AiFeature, delta: number): AccountStatus {

@@ -1,7 +1,13 @@
 import type { AccountStatus } from '@dayfern/core/domain/account';
-import { CallError } from '@dayfern/core/ports/callable';
-import { getAccountReference, toAccountStatus } from '../account/accountDocument';
+import type { Transaction } from 'firebase-admin/firestore';
+import {
+  getAccountReference,
+  readOrCreateAccount,
+  toAccountStatus,
+} from '../account/accountDocument';
+import { addErrorDetails } from '../callable/addErrorDetails';
 import type { ServerServices } from '../serverServices';
+import { createKeyedQueue } from './keyedQueue';
 import { readWithRateLimits, type RateLimit } from './rateLimit';
 import {
   addCharge,
@@ -12,7 +18,10 @@ import {
   type Usage,
 } from './usageLedger';
 
-/** One transaction of two round trips: a batched read and the commit. */
+// Concurrent transactions on one document abort each other until they run out of retries.
+const enqueueForAccount = createKeyedQueue();
+
+/** For an existing account this takes two round trips: one batched read and the commit. */
 function updateUsage(
   { firestore, getNow }: ServerServices,
   uid: string,
@@ -20,7 +29,9 @@ function updateUsage(
   rateLimits: readonly RateLimit[] = [],
 ): Promise<AccountStatus> {
   const reference = getAccountReference(firestore, uid);
-  return firestore.runTransaction(async (transaction) => {
+
+  /** Resolves to null if the account document does not exist. */
+  async function applyUpdate(transaction: Transaction): Promise<AccountStatus | null> {
     const { snapshots, incrementCounters } = await readWithRateLimits(
       firestore,
       transaction,
@@ -28,16 +39,31 @@ function updateUsage(
       [reference],
     );
     const accountData = snapshots[0]?.data();
-    if (!accountData) throw new CallError('accountDeleted', 'The account was deleted mid-request');
+    if (!accountData) return null;
 
-    const { account, ledger } = computeUsage({
+    const storedUsage = {
       account: toAccountStatus(accountData),
       ledger: accountData.usageLedger ?? EMPTY_LEDGER,
-    });
-    incrementCounters(getNow());
-    transaction.update(reference, { aiUsage: account.aiUsage, usageLedger: ledger });
-    return account;
-  });
+    };
+    try {
+      const { account, ledger } = computeUsage(storedUsage);
+      incrementCounters(getNow());
+      transaction.update(reference, { aiUsage: account.aiUsage, usageLedger: ledger });
+      return account;
+    } catch (error) {
+      throw addErrorDetails(error, { account: storedUsage.account });
+    }
+  }
+
+  async function runUpdate(): Promise<AccountStatus> {
+    const account = await firestore.runTransaction(applyUpdate);
+    if (account) return account;
+    // Creates the document of a new guest, and refuses a deleted account.
+    await readOrCreateAccount(firestore, uid);
+    return runUpdate();
+  }
+
+  return enqueueForAccount(uid, runUpdate);
 }
 
 export function reserveUse(
