@@ -6,7 +6,7 @@ const INACTIVE_FLAG_KEY = 'dayfern-inactive-tab';
 
 function showInactiveTabMessage(): void {
   const message = document.createElement('p');
-  message.textContent = 'Dayfern is open in another tab. Everything is saved.';
+  message.textContent = 'Dayfern is open in another tab.';
   const button = document.createElement('button');
   button.textContent = 'Use it here';
   button.addEventListener('click', () => location.reload());

@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useRuntime } from '../../store/runtime';
 import { commonStrings } from '../../strings/common';
 import { storageStrings } from '../../strings/storage';
 import { Notice } from '../../ui/Notice';
+import { showToast } from '../../ui/toast/toastStore';
 
 export function StorageNotice(): ReactNode {
   const { database } = useRuntime();
@@ -12,6 +14,12 @@ export function StorageNotice(): ReactNode {
     database.health,
     useShallow((health) => health),
   );
+  const isFocused = useIsFocused();
+
+  // A failed write needs attention at once, also while another screen covers this notice.
+  useEffect(() => {
+    if (hasFailedWrite && !isFocused) showToast(storageStrings.writeFailedToast);
+  }, [hasFailedWrite, isFocused]);
 
   function retryWrites(): void {
     database.flush().catch((error: unknown) => console.warn('The retried write failed', error));

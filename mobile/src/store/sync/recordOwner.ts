@@ -19,7 +19,7 @@ export async function assignRecordsToAccount(context: SyncContext): Promise<void
 /** Throws if the local records belong to another account. */
 export async function verifyRecordOwner(context: SyncContext): Promise<void> {
   const { uid, lastSyncedAt } = await getSyncCheckpoint(context.runtime).read();
-  // The iOS keychain keeps a session across a reinstall, which leaves no checkpoint.
+  // A bound device has no uid here if its checkpoint was damaged.
   if (uid === null) return assignRecordsToAccount(context);
   if (uid !== context.uid) {
     throw new SyncError('refused', 'The local records belong to another uid');

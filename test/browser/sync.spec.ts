@@ -1,0 +1,46 @@
+import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { signIn } from './support/account';
+import { addTasks, expectTaskTitles, getButton, openApp } from './support/app';
+import { test } from './support/fixtures';
+
+const TRANSACTION_URL = /\/documents:(batchGet|commit)/;
+
+async function openSignedIn(page, email = `${randomUUID()}@example.com`) {
+  await openApp(page);
+  await signIn(page, email);
+  return email;
+}
+
+test('a change waits while Firestore is unreachable, and then syncs by itself', async ({
+  page,
+  secondDevice,
+}) => {
+  await openSignedIn(secondDevice, await openSignedIn(page));
+  await page.route(TRANSACTION_URL, (route) => route.abort());
+  await addTasks(page, 'Buy milk');
+  await getButton(page, 'Settings').click();
+  await expect(page.getByText('will sync when there is a connection')).toBeVisible();
+
+  await page.unroute(TRANSACTION_URL);
+
+  await expectTaskTitles(secondDevice, ['Buy milk']);
+  await expect(page.getByText('will sync when there is a connection')).toBeHidden();
+});
+
+test('a refusal keeps the task and shows a quiet notice until access returns', async ({ page }) => {
+  await openSignedIn(page);
+  await page.route(TRANSACTION_URL, (route) =>
+    route.fulfill({
+      status: 403,
+      json: { error: { status: 'PERMISSION_DENIED', message: 'Denied' } },
+    }),
+  );
+  await addTasks(page, 'Buy milk');
+  await expect(page.getByText('Sync is paused for now')).toBeVisible();
+  await expectTaskTitles(page, ['Buy milk']);
+
+  await page.unroute(TRANSACTION_URL);
+
+  await expect(page.getByText('Sync is paused for now')).toBeHidden();
+});
