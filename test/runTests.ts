@@ -1,16 +1,14 @@
-import { exportWebBuild } from '@dayfern/dev/scripts/expo';
 import { CACHE_DIRECTORY, DEV_DIRECTORY, ROOT_DIRECTORY } from '@dayfern/dev/scripts/paths';
 import {
   requireChromiumPath,
   requireEmulatorPrerequisites,
 } from '@dayfern/dev/scripts/prerequisites';
 import { createShutdown } from '@dayfern/dev/scripts/shutdown';
-import { listenOnLoopback } from '@dayfern/dev/server/listenOnLoopback';
+import { serveWebBuild } from '@dayfern/dev/server/serveWebBuild';
 import { startEmulators } from '@dayfern/dev/server/startEmulators';
 import { startToolsServer } from '@dayfern/dev/server/startToolsServer';
 import { memoizeAsync } from '@dayfern/core/logic/memoize';
 import { execa } from 'execa';
-import express from 'express';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { EMULATOR_ENVIRONMENT, ports } from './support/testAddresses';
@@ -34,11 +32,7 @@ const startBackend = memoizeAsync(async () => {
 });
 
 async function serveApp() {
-  const outputDirectory = path.join(DEV_DIRECTORY, 'dist');
-  await exportWebBuild(DEV_DIRECTORY, outputDirectory);
-  shutdown.register(
-    await listenOnLoopback(express().use(express.static(outputDirectory)), ports.app),
-  );
+  shutdown.register(await serveWebBuild(DEV_DIRECTORY, ports.app));
 }
 
 const VITEST = ['vitest', 'run'];

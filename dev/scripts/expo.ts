@@ -9,10 +9,3 @@ export function runExpo(projectDirectory: string, expoArguments: string[]): Resu
     stdio: ['ignore', 'inherit', 'inherit'],
   });
 }
-
-export async function exportWebBuild(
-  projectDirectory: string,
-  outputDirectory: string,
-): Promise<void> {
-  await runExpo(projectDirectory, ['export', '--platform', 'web', '--output-dir', outputDirectory]);
-}

@@ -7,6 +7,8 @@ export type BackendOptions = {
   dataDirectory: string;
   /** Import emulator data on start and export it on stop. */
   persistsData: boolean;
+  /** Defaults to the dev entry of the functions. */
+  functionsEntryPath?: string;
 };
 
 export type StopService = () => Promise<void>;

@@ -67,16 +67,17 @@ export async function writeEmulatorProject({
   );
 }
 
-/** Bundles the dev entry of the functions, and again after each change to its sources. */
+/** Bundles the functions, and again after each change to their sources. */
 export async function watchFunctionsBundle({
   dataDirectory,
+  functionsEntryPath = path.join(DEV_DIRECTORY, 'functions/index.ts'),
 }: BackendOptions): Promise<StopService> {
   const packageNames = Object.keys({
     ...functionsPackage.dependencies,
     ...devPackage.dependencies,
   });
   const bundler = await context({
-    entryPoints: [path.join(DEV_DIRECTORY, 'functions/index.ts')],
+    entryPoints: [functionsEntryPath],
     outfile: path.join(dataDirectory, FUNCTIONS_SOURCE, 'index.js'),
     bundle: true,
     platform: 'node',
