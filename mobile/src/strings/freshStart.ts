@@ -16,7 +16,7 @@ function formatSummary({ todayCount, laterCount, undatedCount }: MoveCounts): st
 export const freshStartStrings = {
   title: 'Fresh start',
   cardTitle: 'A lighter day?',
-  cardMessage: 'Keep a few tasks from earlier and let the rest wait.',
+  cardMessage: 'Keep a few tasks and let the rest wait.',
   dismissCard: 'Dismiss Fresh start',
   formatSummary,
   explanation: 'Nothing is deleted. A task with no day waits in its list or the Inbox.',
