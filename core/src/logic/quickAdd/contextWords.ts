@@ -9,24 +9,40 @@ export const SEPARATORS = createWordSet('. , ; : - ( ) [ ] ! ?');
 export const DESCRIPTION_MARKERS = createWordSet(`
   a an the my our your his their its any some every each last past previous that next other
   of for from to about re regarding since until till til through after in into than as like vs
-  except not is are was were be been called named titled say says twice times
+  except not is are was were be been called named titled say says twice times under sub beat
   1st 2nd 3rd 4th
 `);
 
-/** Before "on", "at" or "by" these form a phrasal verb: "look at 3", "decide on Friday". */
-export const PHRASAL_VERBS = createWordSet(`
-  look looking click tap decide agree settle reflect focus comment vote based closed open opens closes
+/** Before "on", "at" or "by" these take the date as their object: "decide on Friday". */
+export const PREPOSITION_HEADS = createWordSet(`
+  look looking click tap decide agree settle reflect focus comment vote based closed open opens
+  closes hours timetable availability weather traffic
 `);
+
+/** Directly after one of these as the first word, a date is the object: "plan next week". */
+export const PLANNING_VERBS = createWordSet(`
+  plan organise organize cancel reschedule postpone confirm move swap block clear skip enjoy survive
+  celebrate spell discuss suggest propose
+`);
+
+/** With one of these first, the date is when not to do something: "stop working weekends". */
+export const NEGATING_VERBS = createWordSet('stop quit avoid no never');
+
+/** After one of these, a month name can be a person: "call April first". */
+export const CONTACT_VERBS = createWordSet(
+  'ask call email give message owe phone ring tell text meet',
+);
 
 /** These turn the weekday after them into a name: "Black Friday". */
 export const DAY_NAME_MODIFIERS = createWordSet(`
   black cyber good easter palm ash shrove maundy holy fat super giving casual taco meatless
   mothering remembrance pancake throwback freaky ruby blue bloody manic whit bowl holiday tgi
+  mr mrs ms dr
 `);
 
 /** These label the number after them: "chapter 3/12", "flat 4a". */
 export const NUMBER_LABELS = createWordSet(`
-  chapter page part section verse psalm question exercise lesson unit step level episode season
+  chapter chapters page pages sizes part section verse psalm question exercise lesson unit step level episode season
   version size room flat apt apartment seat gate platform row form score ratio scale pace
   timestamp cost costs
 `);
@@ -40,7 +56,7 @@ export const CHANGE_VERBS = createWordSet(`
 /** With one of these first or directly before it, "at 5" is an amount. */
 export const AMOUNT_WORDS = createWordSet(`
   cap capped keep sell price priced rate rated value valued thermostat volume brightness limit
-  temperature pressure dial speed fridge
+  temperature pressure dial speed fridge shares stock stuck stopped
 `);
 
 /** With one of these in the title, "at 1:30" is a position in a recording. */
@@ -55,7 +71,7 @@ export const PAST_VERBS = createWordSet(`
 /** With one of these after it, a leading date names a document: "9am meeting notes". */
 export const DOCUMENT_NOUNS = createWordSet(`
   notes minutes agenda recap summary photos pictures ideas receipt playlist routine template
-  checklist recipe recipes
+  checklist recipe recipes plans planning budget menu show carry
 `);
 
 /** With one of these in the title, "in 30 minutes" is a goal. */
@@ -64,11 +80,13 @@ export const GOAL_WORDS = createWordSet('learn master solve lose 5k 10k mile mar
 /** With one of these first, capitalized words are the name of a work or a publication. */
 export const MEDIA_VERBS = createWordSet(`
   read reread watch rewatch stream listen play rent download borrow buy order learn practise
-  practice memorise memorize study renew cancel subscribe
+  practice sing memorise memorize study renew cancel subscribe
 `);
 
 /** A date after one of these belongs to the subordinate clause: "ask if they open on Sunday". */
-export const CLAUSE_MARKERS = createWordSet('if whether why what who which when where how');
+export const CLAUSE_MARKERS = createWordSet(`
+  if whether why what who which when where how can't can’t cannot won't won’t
+`);
 
 /** These link two dates into a range or a choice: "Monday to Friday". */
 export const RANGE_CONNECTORS = createWordSet('to or and through thru until till vs -');

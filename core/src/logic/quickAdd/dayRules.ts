@@ -1,3 +1,4 @@
+import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { setDate } from 'date-fns/setDate';
@@ -27,7 +28,8 @@ import {
 const DURATION =
   '(?:(?:\\d{1,3}|an?|a couple(?: of)?) (?:day|week|fortnight|month|year)s?|\\d{1,3} ?(?:days?|weeks?|wks?|mos?|w)|(?:[14-9]|\\d\\d)d)';
 const TIME_SUFFIX = "(?:(?:['’]s?)? time)?";
-const FRACTION_OR_IDIOM = '(?:[1-9]/(?:[1-9]|10|16)|1[0135]/1[06]|24/7|[79]/11)';
+const FRACTION_OR_IDIOM =
+  '(?<!(?:deadline|expires|ends|starts)(?: :)? )(?:[1-9]/(?:[1-9]|10|16)|1[0135]/1[06]|24/7|[79]/11)';
 const FIXED_HOLIDAYS = {
   "new year['’]?s day": '1 jan',
   "valentine['’]?s day": '14 feb',
@@ -142,13 +144,18 @@ export const DAY_RULES: PhraseRule[] = [
 
   defineDayRule(
     HIGH_CONFIDENCE,
-    `(?:in|within) (?:about )?(${DURATION})${TIME_SUFFIX}`,
+    `(?:in|within) (?!a day)(?:about )?(${DURATION})${TIME_SUFFIX}`,
     ([duration = ''], context) => addDuration(duration, 'today', context),
   ),
   defineDayRule(
     HIGH_CONFIDENCE,
     `(?:in )?(${DURATION}(?= from)|(?:a|\\d) weeks?) (?:from |on )?(now|today|tomorrow|${WEEKDAY})`,
     ([duration = '', name = ''], context) => addDuration(duration, name, context),
+  ),
+  defineDayRule(
+    HIGH_CONFIDENCE,
+    '(?:in|within) (\\d\\d?) (?:business |working |work ?)days?',
+    ([dayCount], { today }) => toDayString(addBusinessDays(toLocalDate(today), Number(dayCount))),
   ),
   defineDayRule(MEDIUM_CONFIDENCE, `(${WEEKDAY}) week`, ([name = ''], context) =>
     addDuration('1 week', name, context),
@@ -167,7 +174,7 @@ export const DAY_RULES: PhraseRule[] = [
   ),
   defineDayRule(
     MEDIUM_CONFIDENCE,
-    `eom|month end|(?:(?:at )?the )?(end|last day|start|beginning|${ORDINAL}(?: day)?) of (?:the |this |(next ))?month`,
+    `eom|(?<=by |before )month[ -]end|(?:(?:at )?the )?(end|last day|start|beginning|${ORDINAL}(?: day)?) of (?:the |this |(next ))?month`,
     ([position = 'end', next], { today }) => resolveDayOfMonth(position, next ? 1 : 0, today),
   ),
   defineDayRule(LOW_CONFIDENCE, '(?:the )?end of (?:the |this )?year', (_, context) =>
@@ -192,5 +199,5 @@ export const DAY_RULES: PhraseRule[] = [
   defineDateRule(MEDIUM_CONFIDENCE, '\\d\\d?[-./]\\d\\d?[-./]20\\d\\d'),
   defineDateRule(LOW_CONFIDENCE, FRACTION_OR_IDIOM),
   defineDateRule(MEDIUM_CONFIDENCE, '[0-3]?\\d/[0-3]?\\d(?:/\\d\\d)?'),
-  defineDateRule(LOW_CONFIDENCE, `(?:the )?${ORDINAL}`, findOrdinalDay),
+  defineDateRule(LOW_CONFIDENCE, `(?:the )?${ORDINAL}(?! thing)`, findOrdinalDay),
 ];

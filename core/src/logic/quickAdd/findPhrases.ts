@@ -27,7 +27,7 @@ export type Phrase = {
 type Grammar = { field: ScheduleField; prefix: RegExp; rules: PhraseRule[] };
 type RuleMatch = { field: ScheduleField; rule: PhraseRule; match: RegExpExecArray; end: number };
 
-const DUE = '(?:(?:is |are )?due|deadline)(?: :)?';
+const DUE = '(?:is |are )?due(?: date)?(?: :)?';
 const END_OF_DAY = `(?:by )?(?:eod|cob|end of (?:the )?day|close of business)(?= (?:on|today|tomorrow|next|${WEEKDAY})\\b)`;
 
 // In "turn the heating on tomorrow", "on" belongs to the title.
@@ -42,7 +42,7 @@ const GRAMMARS: Grammar[] = [
   {
     field: 'dueDate',
     prefix: compileTokenPattern(
-      `(?:${DUE}|starting|starts|beginning|1st thing|sometime|early|${END_OF_DAY})(?: on| by| from)?|${ON}|by|before|from|no later than`,
+      `(?:${DUE}|starting|starts|beginning|1st thing|sometime|early(?= next)|${END_OF_DAY})(?: on| by| from)?|on or (?:before|by)|${ON}|by|before|from|no later than`,
     ),
     rules: DAY_RULES,
   },
@@ -55,6 +55,7 @@ const GRAMMARS: Grammar[] = [
   },
 ];
 
+const SUFFIX = compileTokenPattern(' (?:at the latest|1st thing|eod|cob)');
 const WEEKDAY_BEFORE_DATE = new RegExp(`^${WEEKDAY} .*\\d`);
 
 function matchAt(pattern: RegExp, text: string, offset: number): RegExpExecArray | null {
@@ -90,7 +91,8 @@ export function findPhrases(tokens: readonly Token[], context: ParseContext): Ph
 
     const longest = findLongestMatch(text, offset);
     if (!longest) continue;
-    const { field, rule, match, end } = longest;
+    const { field, rule, match } = longest;
+    const end = longest.end + (matchAt(SUFFIX, text, longest.end)?.[0].length ?? 0);
     phrases.push({
       field,
       value: rule.resolve(match.slice(1), context),

@@ -2,13 +2,16 @@ import {
   AMOUNT_WORDS,
   CHANGE_VERBS,
   CLAUSE_MARKERS,
+  CONTACT_VERBS,
   DAY_NAME_MODIFIERS,
   DESCRIPTION_MARKERS,
   GOAL_WORDS,
   MEDIA_VERBS,
+  NEGATING_VERBS,
   NUMBER_LABELS,
   PAST_VERBS,
-  PHRASAL_VERBS,
+  PLANNING_VERBS,
+  PREPOSITION_HEADS,
   RECORDING_NOUNS,
   SEPARATORS,
 } from './contextWords';
@@ -28,7 +31,7 @@ type PhraseContext = {
   verb: string;
 };
 
-const CALENDAR_NAME = new RegExp(`^(?:${WEEKDAY}|${MONTH})`);
+const CALENDAR_NAME = new RegExp(`^(?:${WEEKDAY}|${MONTH})$`);
 
 /** "Notes from Monday", "the 3pm", "decide on Friday", "photos taken on Sunday". */
 function isDescription({ phrase, tokens, words, previousWord }: PhraseContext): boolean {
@@ -41,33 +44,53 @@ function isDescription({ phrase, tokens, words, previousWord }: PhraseContext): 
   return (
     (DESCRIPTION_MARKERS.has(previousWord) && !followsTask) ||
     (words.startsWith('from ') && phrase.field === 'dueDate') ||
-    (PHRASAL_VERBS.has(previousWord) && /^(?:on|at) /.test(words)) ||
+    (PREPOSITION_HEADS.has(previousWord) && /^(?:on|at) /.test(words)) ||
     (PAST_VERBS.has(previousWord) && isPlainDay && !/^(?:by|before) /.test(words))
   );
 }
 
-/** "Black Friday", "Read USA Today", "Watch Gone in 60 Seconds", "Read Romans 8:15". */
-function isName({
-  phrase,
-  tokens,
-  phraseTokens,
-  words,
-  previousWord,
-  verb,
-}: PhraseContext): boolean {
-  const hasLowerCaseWord = tokens.some(({ source }) => /^[a-z]/.test(source));
-  const isPlainWeekday = phrase.confidence === MEDIUM_CONFIDENCE && /^\w+days?\b/.test(words);
-  if (isPlainWeekday && DAY_NAME_MODIFIERS.has(previousWord)) return true;
+/** "Plan next week", "stop working weekends", "book 3 Saturdays". */
+function isObjectOfVerb({ phrase, words, previousWord, verb }: PhraseContext): boolean {
+  if (phrase.hasPrefix || /^(?:in|within|at|over|every|each) /.test(words)) return false;
+  if (phrase.field !== 'repeat') return phrase.startIndex === 1 && PLANNING_VERBS.has(verb);
+  return NEGATING_VERBS.has(verb) || (/^\d+$/.test(previousWord) && words.endsWith('s'));
+}
+
+function isPlainWeekday({ phrase, words }: PhraseContext): boolean {
+  return phrase.confidence === MEDIUM_CONFIDENCE && /^\w+days?\b/.test(words);
+}
+
+/** "Black Friday", "call April first". */
+function isKnownName(context: PhraseContext): boolean {
+  const { words, previousWord } = context;
+  if (isPlainWeekday(context)) return DAY_NAME_MODIFIERS.has(previousWord);
+  return CONTACT_VERBS.has(previousWord) && /^(?:jan|april|may|june|august) 1st$/.test(words);
+}
+
+/** "Retake SAT", "Read USA Today", "Watch Gone in 60 Seconds", "Study Romans 8:15". */
+function isCapitalizedName(context: PhraseContext): boolean {
+  const { phrase, tokens, phraseTokens, words, verb } = context;
   if (phraseTokens[0]?.source === 'SAT') return tokens.some(({ source }) => /[a-z]/.test(source));
   if (!startsInUpperCase(tokens[phrase.startIndex - 1])) return false;
 
+  const followsProperNoun = phrase.startIndex > 1;
   const isTitleCase = phraseTokens.some(
     ({ source, normalized }) => /^[A-Z][a-z]/.test(source) && !CALENDAR_NAME.test(normalized),
   );
-  if (isTitleCase) return MEDIA_VERBS.has(verb) || (phrase.startIndex > 1 && hasLowerCaseWord);
-  return (
-    (isPlainWeekday || /^\d+:\d+$/.test(words)) && /(?:watch|read|stream|memori[sz]e)$/.test(verb)
-  );
+  if (isTitleCase) {
+    // Some users capitalize every word, as in "Call Mum Tomorrow".
+    const isDeliberate = words.endsWith('ly') || tokens.some(({ source }) => /^[a-z]/.test(source));
+    return MEDIA_VERBS.has(verb) || (followsProperNoun && isDeliberate);
+  }
+  if (/^(?:[1-9]|1[0-2]):\d+$/.test(words)) {
+    const wordBeforeNoun = getWord(tokens, phrase.startIndex - 2);
+    return (
+      followsProperNoun &&
+      !CONTACT_VERBS.has(wordBeforeNoun) &&
+      !['with', 'w/', 'at', 'to'].includes(wordBeforeNoun)
+    );
+  }
+  return isPlainWeekday(context) && /(?:watch|read|stream)$/.test(verb);
 }
 
 /** "Chapter 3/12", "2 by 4", "keep volume at 7", "trim clip at 1:30", "run 5k in 30 minutes". */
@@ -92,6 +115,8 @@ function isInSubordinateClause({ phrase, tokens }: PhraseContext): boolean {
     if (SEPARATORS.has(getWord(tokens, index))) return false;
     const isProperNoun = index > 0 && startsInUpperCase(tokens[index]);
     if (CLAUSE_MARKERS.has(getWord(tokens, index)) && !isProperNoun) return true;
+    if (getWord(tokens, index) === 'about' && getWord(tokens, index + 1).endsWith('ing'))
+      return phrase.field === 'repeat';
   }
   return false;
 }
@@ -107,5 +132,12 @@ export function isPartOfTitle(phrase: Phrase, tokens: readonly Token[]): boolean
     previousWord: getWord(tokens, phrase.startIndex - 1),
     verb: getWord(tokens, 0),
   };
-  return [isDescription, isName, isQuantity, isInSubordinateClause].some((check) => check(context));
+  return [
+    isDescription,
+    isObjectOfVerb,
+    isKnownName,
+    isCapitalizedName,
+    isQuantity,
+    isInSubordinateClause,
+  ].some((check) => check(context));
 }

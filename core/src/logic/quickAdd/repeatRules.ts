@@ -21,7 +21,7 @@ import {
 } from './vocabulary';
 
 const EVERY = '(?:every|each)(?: single)?';
-const COUNT = `(?:other|alternate|\\d{1,4}|${ORDINAL})`;
+const COUNT = `(?:other|alternate|couple of|couple|\\d{1,4}|${ORDINAL})`;
 const UNIT = '(?:day|week|fortnight|month|quarter|year)';
 const FREQUENCY =
   '(?:daily|everyday|weekly|bi-?weekly|fortnightly|monthly|quarterly|yearly|annually)';

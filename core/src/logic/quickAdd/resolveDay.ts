@@ -1,7 +1,7 @@
-import { casual, GB } from 'chrono-node/en';
 import type { DayString } from '../../domain/time';
 import { shiftDay, toDayString, toLocalDate } from '../days';
 import { memoizeLatest } from '../memoize';
+import { getDateParser } from './dateParser';
 import type { ParseContext } from './phraseRule';
 
 const isDayFirstLocale = memoizeLatest((locale: string): boolean => {
@@ -13,7 +13,7 @@ const isDayFirstLocale = memoizeLatest((locale: string): boolean => {
 export function resolveDay(expression: string, context: ParseContext): DayString | null {
   const { today, locale, allowsPastDates } = context;
   const isNumeric = !/[a-z]/.test(expression);
-  const parser = isNumeric && isDayFirstLocale(locale) ? GB : casual;
+  const parser = getDateParser({ isDayFirst: isNumeric && isDayFirstLocale(locale) });
   // chrono-node implies noon, so a reference at noon keeps today's date from counting as past.
   const date = parser.parseDate(expression.replace(/the | \./g, ''), toLocalDate(today), {
     forwardDate: !allowsPastDates,

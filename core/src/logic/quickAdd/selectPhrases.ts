@@ -1,4 +1,10 @@
-import { DOCUMENT_NOUNS, FUNCTION_WORDS, RANGE_CONNECTORS, TASK_VERBS } from './contextWords';
+import {
+  DESCRIPTION_MARKERS,
+  DOCUMENT_NOUNS,
+  FUNCTION_WORDS,
+  RANGE_CONNECTORS,
+  TASK_VERBS,
+} from './contextWords';
 import type { Phrase } from './findPhrases';
 import { isPartOfTitle } from './isPartOfTitle';
 import { HIGH_CONFIDENCE, LOW_CONFIDENCE } from './phraseRule';
@@ -32,6 +38,27 @@ function groupPhrases(phrases: readonly Phrase[], tokens: readonly Token[]): Phr
   return groups;
 }
 
+/** For a group that opens the text: "Tomorrow call Jo" and "3pm dentist", not "9am meeting notes". */
+function introducesTask(group: readonly Phrase[], last: Phrase, tokens: readonly Token[]): boolean {
+  const nextWord = getWord(tokens, last.endIndex);
+  if (last.field !== 'repeat' && TASK_VERBS.has(nextWord)) return true;
+  if (DESCRIPTION_MARKERS.has(nextWord) || DOCUMENT_NOUNS.has(nextWord)) return false;
+
+  const hasDigit = tokens.slice(0, last.endIndex).some(({ source }) => /\d/.test(source));
+  if (computeConfidence(group) >= HIGH_CONFIDENCE) {
+    const continuesName = [0, 1].every((offset) =>
+      startsInUpperCase(tokens[last.endIndex + offset]),
+    );
+    return hasDigit || !continuesName;
+  }
+  const isPriceOrFraction = /^\d+(?:p|\/\d+)$/.test(getWord(tokens, 0));
+  return (
+    hasDigit &&
+    !isPriceOrFraction &&
+    !tokens.some(({ normalized }) => DOCUMENT_NOUNS.has(normalized))
+  );
+}
+
 /** True if `group`, which ends with `last`, probably describes the next word: "Sunday roast". */
 function modifiesNextWord(
   group: readonly Phrase[],
@@ -39,20 +66,11 @@ function modifiesNextWord(
   tokens: readonly Token[],
 ): boolean {
   const nextWord = getWord(tokens, last.endIndex);
-  if (!/^[a-z\d]/.test(nextWord) || FUNCTION_WORDS.has(nextWord) || nextWord.includes('://'))
-    return false;
-  if (nextWord === 'of') return true;
+  const canBeNoun =
+    /^[a-z\d]/.test(nextWord) && !FUNCTION_WORDS.has(nextWord) && !nextWord.includes('://');
+  if (!canBeNoun) return false;
+  if (group[0]?.startIndex === 0) return !introducesTask(group, last, tokens);
 
-  if (group[0]?.startIndex === 0) {
-    if (last.field !== 'repeat' && TASK_VERBS.has(nextWord)) return false;
-    if (computeConfidence(group) >= HIGH_CONFIDENCE) return false;
-    const hasDigit = tokens.slice(0, last.endIndex).some(({ source }) => /\d/.test(source));
-    return (
-      !hasDigit ||
-      /^\d+(?:p|\/\d+)$/.test(getWord(tokens, 0)) ||
-      tokens.some(({ normalized }) => DOCUMENT_NOUNS.has(normalized))
-    );
-  }
   const isAdverb = /^to(?:day|morrow|night)$/.test(tokens[last.endIndex - 1]?.source ?? '');
   const precedesPlaceName =
     group.length > 1 &&

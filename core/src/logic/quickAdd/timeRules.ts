@@ -1,5 +1,5 @@
-import { casual } from 'chrono-node/en';
 import { toDayString } from '../days';
+import { getDateParser } from './dateParser';
 import {
   defineRule,
   HIGH_CONFIDENCE,
@@ -62,7 +62,7 @@ export const TIME_RULES: PhraseRule[] = [
   defineRule(LOW_CONFIDENCE, `(${HOUR})a`, ([hour]) => createTime(hour, '0', 'am')),
   defineClockRule(MEDIUM_CONFIDENCE, `(0\\d|1[3-9]|2[0-3]):(${MINUTE})`),
   defineClockRule(MEDIUM_CONFIDENCE, `(${HOUR}):(00|15|30|45)`),
-  defineClockRule(LOW_CONFIDENCE, `(${HOUR_24})[:h](${MINUTE})`),
+  defineClockRule(LOW_CONFIDENCE, `(?!0:)(${HOUR_24})[:h](${MINUTE})`),
   defineClockRule(LOW_CONFIDENCE, `${AFTER_PREPOSITION_OR_DAY}(${HOUR_24})\\.([0-5][05])`),
   defineClockRule(LOW_CONFIDENCE, `${AFTER_PREPOSITION_OR_DAY}(${HOUR})(?: (${MINUTE}))?`),
   defineClockRule(
@@ -95,7 +95,10 @@ export const TIME_RULES: PhraseRule[] = [
     HIGH_CONFIDENCE,
     '(in (?:about )?(?:an hour and a half|(?:\\d{1,3}(?:\\.5)?|an?|half an|a couple(?: of)?) (?:hour|minute)s?|\\d{1,3}(?:h|hrs?|m|mins?)))',
     ([expression = ''], { now }) => {
-      const date = casual.parseDate(expression.replace('an hour and a half', '90 minutes'), now);
+      const date = getDateParser().parseDate(
+        expression.replace('an hour and a half', '90 minutes'),
+        now,
+      );
       if (!date) return null;
       const time = { hour: date.getHours(), minute: date.getMinutes(), is24Hour: true };
       return { day: toDayString(date), time };

@@ -15,16 +15,21 @@ const MAX_TEXT_LENGTH = 1000;
 const WORD_EDGE = '[^\\s.,;:!?()[\\]"“”@~–—-]';
 const QUOTATION = '"[^"]*"|“[^”]*”|[\'‘][^\'‘’]*[\'’](?!\\w)';
 const DOTTED_MERIDIEM = '(?:\\d[\\d:.]{0,4})?[apAP]\\.[mM]\\.';
+// A handle such as "@monday" is one token, and "tomorrow@3" is three.
+const AT_SIGN_WORD = '@[a-zA-Z]\\w*|\\w+(?=@\\d)';
 
 // A quotation is one token, and a word keeps its inner punctuation, so that no rule matches inside
 // a quoted title, a URL, a file name or a possessive.
 const TOKEN_PATTERN = new RegExp(
-  `${QUOTATION}|${DOTTED_MERIDIEM}|\\w+(?=@\\d)|${WORD_EDGE}(?:[^\\s,;()—]*${WORD_EDGE})?|\\S`,
+  `${QUOTATION}|${DOTTED_MERIDIEM}|${AT_SIGN_WORD}|${WORD_EDGE}(?:[^\\s,;()—]*${WORD_EDGE})?|\\S`,
   'g',
 );
 
 const SPELLINGS: [pattern: RegExp, replacement: string][] = [
-  [/^(?:tmrw?|tmw|tmoro?|tomoz|tomo|tomorr?o|tomm?orr?ow|tomrw|2morrow|2moro|2mrw)$/, 'tomorrow'],
+  [
+    /^(?:tmm?rw?|tmw|tomm|tomor|tmoro?|tomoz|tomo|tomorr?o|tomm?orr?ow|tomrw|2morrow|2moro|2mrw)$/,
+    'tomorrow',
+  ],
   [/^(?:tdy|2day)$/, 'today'],
   [/^(?:tonite|2nite|2night)$/, 'tonight'],
   [/^nxt$/, 'next'],
