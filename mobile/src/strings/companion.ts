@@ -34,7 +34,15 @@ export function describeCompanionError(error: unknown): string {
 
 export const consentStrings = {
   title: 'Before Lisa helps',
-  message:
-    'Lisa is an AI. When you ask for her help, Dayfern sends your recording, image or message to an AI service, with the titles, notes and dates of related tasks, your local time, and what she remembers if memory is on. Your email is never sent. You can withdraw this in Settings.',
+  introduction: 'Lisa is an AI. When you ask for her help, Dayfern sends data to an AI service.',
+  sent: {
+    label: 'What is sent',
+    hint: 'Your recording, image or message; the titles, notes and dates of related tasks; your local time; and what she remembers, if memory is on.',
+  },
+  neverSent: {
+    label: 'What is never sent',
+    hint: 'Your email address, list names and priorities.',
+  },
+  withdrawal: 'You can withdraw this in Settings.',
   allow: 'Allow',
 };

@@ -21,7 +21,7 @@ export async function waitForRecordedSeconds(page, secondCount) {
   await expect.poll(readSeconds, { intervals: [100] }).toBeGreaterThanOrEqual(secondCount);
 }
 
-export async function recordVoiceNote(page, secondCount = 1) {
+export async function recordVoiceNote(page, secondCount) {
   await startRecording(page);
   await waitForRecordedSeconds(page, secondCount);
   await getButton(page, 'Stop recording').click();

@@ -7,11 +7,11 @@ import {
 } from '@dayfern/test/support/captureRuntime';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { getAbandonedRequestIds } from '../../store/companion/abandonedRequests';
-import { confirmAction } from '../../ui/sheet/confirmAction';
 import { openUpgradeSheet } from '../plus/openUpgradeSheet';
+import { askForConsent } from './askForConsent';
 import { ensureAllowance, ensureCompanionAccess } from './companionAccess';
 
-vi.mock('../../ui/sheet/confirmAction', () => ({ confirmAction: vi.fn() }));
+vi.mock('./askForConsent', () => ({ askForConsent: vi.fn() }));
 vi.mock('../plus/openUpgradeSheet', () => ({ openUpgradeSheet: vi.fn() }));
 
 beforeEach(() => void vi.resetAllMocks());
@@ -24,14 +24,14 @@ test('the daily limit is checked before the connection and consent', async () =>
   backend.isOnline = false;
   expect(await ensureCompanionAccess(runtime, 'voice')).toBe(false);
   expect(openUpgradeSheet).toHaveBeenCalledWith('voice');
-  expect(confirmAction).not.toHaveBeenCalled();
+  expect(askForConsent).not.toHaveBeenCalled();
 });
 
 test('the connection is checked before consent', async () => {
   const { runtime, backend } = await createCaptureRuntime({ hasConsent: false });
   backend.isOnline = false;
   await expect(ensureCompanionAccess(runtime, 'chat')).rejects.toMatchObject({ code: 'offline' });
-  expect(confirmAction).not.toHaveBeenCalled();
+  expect(askForConsent).not.toHaveBeenCalled();
 });
 
 test.each([
@@ -39,10 +39,10 @@ test.each([
   ['declined consent is asked for again', false, 2],
 ])('%s', async (_name, isAllowed, expectedPromptCount) => {
   const { runtime } = await createCaptureRuntime({ hasConsent: false });
-  confirmAction.mockResolvedValue(isAllowed);
+  askForConsent.mockResolvedValue(isAllowed);
   await ensureCompanionAccess(runtime, 'chat');
   expect(await ensureCompanionAccess(runtime, 'order')).toBe(isAllowed);
-  expect(confirmAction).toHaveBeenCalledTimes(expectedPromptCount);
+  expect(askForConsent).toHaveBeenCalledTimes(expectedPromptCount);
 });
 
 test('the action continues after a purchase in the upgrade sheet', async () => {

@@ -6,10 +6,8 @@ import { readAllowance } from '../../store/companion/allowance';
 import { requireConnection } from '../../store/companion/connection';
 import { getCompanionConsent } from '../../store/companion/consent';
 import type { Runtime } from '../../store/runtime';
-import { commonStrings } from '../../strings/common';
-import { consentStrings } from '../../strings/companion';
-import { confirmAction } from '../../ui/sheet/confirmAction';
 import { openUpgradeSheet } from '../plus/openUpgradeSheet';
+import { askForConsent } from './askForConsent';
 
 /** Offers Plus when the plan has no use left. Resolves with true if the action may go on. */
 export async function ensureAllowance(runtime: Runtime, feature: AiFeature): Promise<boolean> {
@@ -30,13 +28,7 @@ export async function ensureConsent(runtime: Runtime): Promise<boolean> {
   const consent = getCompanionConsent(runtime);
   if (await consent.read()) return true;
 
-  const { title, message, allow } = consentStrings;
-  const isAllowed = await confirmAction({
-    title,
-    message,
-    confirmLabel: allow,
-    declineLabel: commonStrings.notNow,
-  });
+  const isAllowed = await askForConsent();
   await consent.update(() => isAllowed);
   return isAllowed;
 }
