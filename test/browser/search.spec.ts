@@ -26,7 +26,9 @@ test('results narrow with each keystroke, ignoring case and accents', async ({ p
   await page.keyboard.type('FE');
   await expectTaskTitles(page, ['Book the Café']);
   await page.keyboard.type('x');
-  await expect(page.getByText('No task has those words.')).toBeVisible();
+  await expect(page.getByRole('region', { name: 'Search results' })).toHaveText(
+    'No task has those words.',
+  );
 });
 
 test('a match in the notes shows the matching words', async ({ page }) => {

@@ -65,6 +65,8 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
   return (
     <TaskFlatList
       ref={listRef}
+      role="region"
+      aria-label={searchStrings.results}
       items={[
         ...createSection(todayStrings.toDo, openTaskIds),
         ...createSection(historyStrings.done, doneTaskIds),
