@@ -1,12 +1,19 @@
 import { expect } from '@playwright/test';
-import { addTasks, expectTaskTitles, getButton, getSheet, openApp } from './support/app';
+import {
+  addTasks,
+  expectTaskTitles,
+  getButton,
+  getSheet,
+  openApp,
+  THURSDAY_MORNING,
+} from './support/app';
 import { test } from './support/fixtures';
 import { grantConsent } from './support/lisa';
 
 const TITLES = ['Write the report', 'Call the dentist'];
 
 test.beforeEach(async ({ page }) => {
-  await openApp(page);
+  await openApp(page, { time: THURSDAY_MORNING });
   await addTasks(page, ...TITLES);
   await expect(getButton(page, 'Suggest order')).toBeVisible();
 });

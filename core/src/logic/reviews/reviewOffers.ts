@@ -4,7 +4,7 @@ import type { DayString, TimeString } from '../../domain/time';
 import { isQuietTime } from '../quietTime';
 import { listDuePeriods, type ReviewPeriod } from './reviewPeriods';
 
-/** For each kind, the `periodStart` of the latest review that the user opened or dismissed. */
+/** For each kind, the `periodStart` of the last due review that the user opened or dismissed. */
 export type SeenReviews = Partial<Record<ReviewKind, DayString>>;
 
 type OfferConditions = {
@@ -14,13 +14,6 @@ type OfferConditions = {
   isPlus: boolean;
   seenReviews: SeenReviews;
 };
-
-export function isReviewSeen(
-  seenReviews: SeenReviews,
-  { kind, periodStart }: ReviewPeriod,
-): boolean {
-  return periodStart <= (seenReviews[kind] ?? '');
-}
 
 function isReviewInPlan(kind: ReviewKind, isPlus: boolean): boolean {
   return kind === 'evening' || isPlus;
@@ -36,6 +29,6 @@ export function listOfferablePeriods({
 }: OfferConditions): ReviewPeriod[] {
   if (!settings.proactiveOn || isQuietTime(time, settings)) return [];
   return listDuePeriods(today, time).filter(
-    (period) => isReviewInPlan(period.kind, isPlus) && !isReviewSeen(seenReviews, period),
+    ({ kind, periodStart }) => isReviewInPlan(kind, isPlus) && seenReviews[kind] !== periodStart,
   );
 }

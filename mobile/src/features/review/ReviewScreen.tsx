@@ -47,7 +47,9 @@ export function ReviewScreen(): ReactNode {
   const movedIds = useOpenTaskIds((tasks) => listMovedTasks(tasks, period));
   const unfinishedIds = useOpenTaskIds((tasks) => listUnfinishedTasks(tasks, period));
 
-  useEffect(() => markReviewSeen(runtime, period), [runtime, period]);
+  useEffect(() => {
+    if (isDue) markReviewSeen(runtime, period);
+  }, [runtime, period, isDue]);
 
   const hasOpenTasks = movedIds.length + unfinishedIds.length > 0;
   const items = [

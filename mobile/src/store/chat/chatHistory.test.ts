@@ -85,6 +85,13 @@ test('a kill between writing the page count and its new page keeps the earlier p
   expect(await loadMessages()).toEqual(buildMessages(20));
 });
 
+test('a damaged page count loses no message', async () => {
+  await restartWithMessages(30);
+  await runtime.services.storage.setItem('dayfern/chat/pageCount', '{"form');
+  expect(await loadMessages()).toEqual(buildMessages(30));
+  expect(runtime.database.health.getState().hasDamagedValue).toBe(true);
+});
+
 test('clearing also removes the pages that are not loaded', async () => {
   await restartWithMessages(100);
   await loadMessages();

@@ -16,8 +16,21 @@ function countStoredPages(newestPages: readonly ChatPage[]): number {
   return lastPage ? lastPage.index + 1 : 0;
 }
 
+async function readPageMessages(
+  database: LocalDatabase,
+  index: number,
+): Promise<ChatMessage[] | undefined> {
+  const [messages] = await database.readValues<ChatMessage[]>([getPageKey(index)]);
+  return messages;
+}
+
+/** If the stored count is missing or damaged, the pages are counted instead. */
 async function readPageCount(database: LocalDatabase): Promise<number> {
-  const [pageCount = 0] = await database.readValues<number>([PAGE_COUNT_KEY]);
+  const [storedCount] = await database.readValues<number>([PAGE_COUNT_KEY]);
+  if (storedCount !== undefined) return storedCount;
+
+  let pageCount = 0;
+  while (await readPageMessages(database, pageCount)) pageCount += 1;
   return pageCount;
 }
 
@@ -34,7 +47,7 @@ export async function readOlderPages(
   let messageCount = 0;
   while (index > 0 && messageCount < PAGE_SIZE) {
     index -= 1;
-    const [messages = []] = await database.readValues<ChatMessage[]>([getPageKey(index)]);
+    const messages = (await readPageMessages(database, index)) ?? [];
     pages.unshift({ index, messages });
     messageCount += messages.length;
   }

@@ -3,7 +3,7 @@ import {
   listMovedTasks,
   listUnfinishedTasks,
 } from '@dayfern/core/logic/reviews/reviewGroups';
-import { isReviewSeen, type SeenReviews } from '@dayfern/core/logic/reviews/reviewOffers';
+import type { SeenReviews } from '@dayfern/core/logic/reviews/reviewOffers';
 import type { ReviewPeriod } from '@dayfern/core/logic/reviews/reviewPeriods';
 import type { RecordState } from '../records/recordState';
 import { selectOpenTasks } from '../records/selectors';
@@ -15,14 +15,10 @@ export const getSeenReviews = definePerRuntime(({ database }) =>
   createPersistedValue<SeenReviews>(database, 'seenReviews', {}),
 );
 
-/** Stops Today from offering the review of `period` on this device. */
+/** Stops Today from offering the due review of `period` on this device. */
 export function markReviewSeen(runtime: Runtime, period: ReviewPeriod): void {
   getSeenReviews(runtime)
-    .update((seenReviews) =>
-      isReviewSeen(seenReviews, period)
-        ? seenReviews
-        : { ...seenReviews, [period.kind]: period.periodStart },
-    )
+    .update((seenReviews) => ({ ...seenReviews, [period.kind]: period.periodStart }))
     .catch((error: unknown) => console.warn('Failed to mark a review as seen', error));
 }
 
