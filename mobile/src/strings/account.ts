@@ -14,14 +14,14 @@ export const emailStrings = {
 };
 
 export const codeStrings = {
-  title: 'Check your email',
+  title: 'Your code',
   formatIntroduction: (email: string) =>
-    `We sent a code to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`,
+    `We sent a code to ${email}.\nIt works for ${CODE_LIFETIME_MINUTES} minutes.`,
   label: `${CODE_LENGTH}-digit code`,
   invalid: `Enter the ${CODE_LENGTH} digits from the email.`,
   submit: 'Continue',
   resend: 'Send a new code',
-  formatResendDelay: (secondCount: number) => `Send a new code in ${secondCount} s`,
+  formatResendDelay: (secondCount: number) => `You can ask for a new code in ${secondCount} s.`,
   resent: 'A new code is on its way. The earlier one no longer works.',
 };
 
@@ -72,7 +72,7 @@ export const signOutStrings = {
 
 export const deleteAccountStrings = {
   label: 'Delete account',
-  title: 'Delete your account?',
+  title: 'Delete account?',
   message:
     'Your tasks, lists, reviews, chat and everything Lisa remembers are erased, here and on our server. This cannot be undone.\n\nIt does not cancel Dayfern Plus. If you subscribe, cancel under Subscriptions in the App Store or Google Play.',
   confirm: 'Delete everything',

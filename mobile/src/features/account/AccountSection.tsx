@@ -1,9 +1,10 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { cancelSignIn, pushBeforeSignOut } from '../../store/account/accountActions';
 import { useAccountSession } from '../../store/account/accountSession';
+import { refreshBoundAccount } from '../../store/account/sessionWorker';
 import { useRuntime } from '../../store/runtime';
 import {
   accountStrings,
@@ -49,6 +50,9 @@ export function AccountSection(): ReactNode {
   const runtime = useRuntime();
   const session = useAccountSession();
   const { phase } = session;
+
+  useEffect(() => void refreshBoundAccount(runtime), [runtime]);
+
   return (
     <>
       <SectionHeader title={accountStrings.sectionTitle} />

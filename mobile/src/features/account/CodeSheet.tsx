@@ -3,6 +3,7 @@ import type { Timestamp } from '@dayfern/core/domain/time';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { codeStrings, describeAccountError } from '../../strings/account';
 import { commonStrings } from '../../strings/common';
@@ -12,6 +13,7 @@ import { Sheet } from '../../ui/sheet/Sheet';
 import { useCloseSheet } from '../../ui/sheet/sheetStore';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { spacing, typography } from '../../ui/theme';
 import { ResendCodeButton } from './ResendCodeButton';
 
 const codeFormSchema = v.object({ code: createCodeSchema(codeStrings.invalid) });
@@ -76,6 +78,7 @@ export function CodeSheet({ email, resendAt, onSubmit, onBack }: Props): ReactNo
         onChangeText={changeCode}
         onSubmitEditing={submitUnlessBusy}
         error={fieldState.error?.message}
+        style={[styles.field, field.value !== '' && styles.digits]}
       />
       {resendMessage !== undefined && <Notice message={resendMessage} />}
       <Button label={codeStrings.submit} onPress={submitForm} isBusy={isSubmitting} />
@@ -88,3 +91,8 @@ export function CodeSheet({ email, resendAt, onSubmit, onBack }: Props): ReactNo
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { textAlign: 'center', fontSize: typography.sheetTitle.fontSize },
+  digits: { fontWeight: typography.action.fontWeight, letterSpacing: spacing.xs },
+});

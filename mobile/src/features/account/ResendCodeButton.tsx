@@ -1,9 +1,12 @@
 import type { Timestamp } from '@dayfern/core/domain/time';
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { requestCode } from '../../store/account/accountActions';
 import { useRuntime } from '../../store/runtime';
 import { codeStrings } from '../../strings/account';
 import { Button } from '../../ui/Button';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
 
 const SECOND_MS = 1000;
 
@@ -39,15 +42,18 @@ export function ResendCodeButton({ email, initialResendAt, onSent, onError }: Pr
     setIsSending(false);
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text color="muted" isCentered style={styles.countdown}>
+        {codeStrings.formatResendDelay(remainingSeconds)}
+      </Text>
+    );
+  }
   return (
-    <Button
-      variant="text"
-      label={
-        remainingSeconds > 0 ? codeStrings.formatResendDelay(remainingSeconds) : codeStrings.resend
-      }
-      onPress={resendCode}
-      isDisabled={remainingSeconds > 0}
-      isBusy={isSending}
-    />
+    <Button variant="text" label={codeStrings.resend} onPress={resendCode} isBusy={isSending} />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] },
+});

@@ -1,5 +1,7 @@
 import type { SignInStrategy } from '@dayfern/core/domain/accountSession';
 import { changeEmailCallable, verifyCodeCallable } from '@dayfern/core/ports/accountCallables';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Merge from 'lucide-react-native/icons/merge';
 import {
   deleteAccount,
   hasLocalContent,
@@ -30,8 +32,8 @@ async function chooseSignInStrategy(): Promise<SignInStrategy | undefined> {
   const strategy = await chooseOption<SignInStrategy>({
     title: signInStrings.choiceTitle,
     options: [
-      { ...signInStrings.merge, result: 'merge' },
-      { ...signInStrings.replace, result: 'replace' },
+      { ...signInStrings.merge, icon: Merge, result: 'merge' },
+      { ...signInStrings.replace, icon: CloudDownload, result: 'replace' },
     ],
   });
   if (strategy !== 'replace') return strategy;

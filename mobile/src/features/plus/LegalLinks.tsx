@@ -14,7 +14,10 @@ import { PrivacyContent } from '../privacy/PrivacyContent';
 function SheetLink({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const sheet = (
     <Sheet title={title} cancelLabel={commonStrings.back}>
-      {children}
+      {/* Focusable, so that a keyboard can scroll text that has no control. */}
+      <View tabIndex={0} style={styles.content}>
+        {children}
+      </View>
     </Sheet>
   );
   return (
@@ -60,5 +63,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   linkText: { textDecorationLine: 'underline' },
+  content: { gap: spacing.sm },
   term: { gap: spacing.xs },
 });

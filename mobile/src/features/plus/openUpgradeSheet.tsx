@@ -6,6 +6,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAccountStatus } from '../../store/account/serverClient';
+import { refreshBoundAccount } from '../../store/account/sessionWorker';
 import { useDateFormatter } from '../../store/hooks';
 import { useHasPlus } from '../../store/plus/useHasPlus';
 import { useRuntime } from '../../store/runtime';
@@ -33,11 +34,14 @@ function BenefitList(): ReactNode {
 }
 
 function PlusOffer({ reason }: { reason?: UpgradeReason }): ReactNode {
-  const { billing } = useRuntime().services;
+  const runtime = useRuntime();
+  const { billing } = runtime.services;
   const isPlus = useHasPlus();
   const closeSheet = useCloseSheet();
 
-  // Plus can also start without a tap: after an approval, or a purchase confirmed late.
+  useEffect(() => void refreshBoundAccount(runtime), [runtime]);
+
+  // Plus can also start without a tap: on another device, or when a purchase is confirmed late.
   useEffect(() => {
     if (isPlus) closeSheet();
   }, [isPlus, closeSheet]);

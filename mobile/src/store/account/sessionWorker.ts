@@ -48,7 +48,7 @@ export const getSessionWorker = definePerRuntime((runtime): SessionWorker => {
 });
 
 /** Fetches what another device may have changed: the email, Plus, or that the account is deleted. */
-async function refreshBoundAccount(runtime: Runtime): Promise<void> {
+export async function refreshBoundAccount(runtime: Runtime): Promise<void> {
   try {
     await getSessionWorker(runtime).advanceSession();
     const { phase } = await getAccountSession(runtime).read();

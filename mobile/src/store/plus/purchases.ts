@@ -56,8 +56,7 @@ export async function buyPlus(runtime: Runtime, billing: Billing): Promise<Purch
   await runtime.database.flush();
 
   const paymentResult = await billing.buy();
-  if (paymentResult === 'cancelled')
-    await updateReceiptCheck(runtime, { hasUnconfirmedPurchase: false });
+  await updateReceiptCheck(runtime, { hasUnconfirmedPurchase: paymentResult !== 'cancelled' });
   if (paymentResult !== 'purchased') return paymentResult;
 
   try {
