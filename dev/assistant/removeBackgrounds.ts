@@ -5,6 +5,7 @@ const OUTPUT_DPI = 300;
 const WINDOW_SIZE = 45;
 // The range of grey levels that JPEG noise gives to one flat colour.
 const NOISE_TOLERANCE = 12;
+const MIN_EDGE_CONTRAST = 32;
 const MIN_PADDING_WIDTH = 8;
 const CONTRAST_GAIN = 2;
 const WHITE = 255;
@@ -12,7 +13,7 @@ const WHITE = 255;
 type FlatRun = { start: number; end: number; level: number };
 
 /** Runs of one colour that are too long for a stroke, or that the median found to be background. */
-function findBackgroundRuns(sourceRow: Buffer, outputRow: Uint8Array): FlatRun[] {
+function findBackgroundRuns(sourceRow: Buffer, medianRow: Buffer): FlatRun[] {
   const runs: FlatRun[] = [];
   let start = 0;
   for (let end = 1; end <= sourceRow.length; end += 1) {
@@ -20,9 +21,12 @@ function findBackgroundRuns(sourceRow: Buffer, outputRow: Uint8Array): FlatRun[]
     if (levelChange <= NOISE_TOLERANCE) continue;
 
     const middle = Math.floor((start + end) / 2);
-    const matchesMedian = (outputRow[middle] ?? 0) >= WHITE - CONTRAST_GAIN * NOISE_TOLERANCE;
+    const sourceLevel = sourceRow.readUInt8(middle);
+    const medianLevel = medianRow.readUInt8(middle);
+    const matchesMedian = Math.abs(sourceLevel - medianLevel) <= NOISE_TOLERANCE;
     if (end - start >= (matchesMedian ? MIN_PADDING_WIDTH : WINDOW_SIZE)) {
-      runs.push({ start, end, level: sourceRow.readUInt8(middle) });
+      // The median has no JPEG noise, which would make a letter look like an edge between colours.
+      runs.push({ start, end, level: matchesMedian ? medianLevel : sourceLevel });
     }
     start = end;
   }
@@ -30,14 +34,14 @@ function findBackgroundRuns(sourceRow: Buffer, outputRow: Uint8Array): FlatRun[]
 }
 
 /** The median misjudges the rounded corners of a bubble, which would be read as brackets. */
-function eraseBubbleEdges(sourceRow: Buffer, outputRow: Uint8Array): void {
+function eraseBubbleEdges(outputRow: Uint8Array, backgroundRuns: readonly FlatRun[]): void {
   let previousRun: FlatRun | undefined;
-  for (const run of findBackgroundRuns(sourceRow, outputRow)) {
+  for (const run of backgroundRuns) {
     outputRow.fill(WHITE, run.start, run.end);
     if (
       previousRun &&
       run.start - previousRun.end < WINDOW_SIZE &&
-      Math.abs(run.level - previousRun.level) > NOISE_TOLERANCE
+      Math.abs(run.level - previousRun.level) >= MIN_EDGE_CONTRAST
     ) {
       outputRow.fill(WHITE, previousRun.end, run.start);
     }
@@ -65,7 +69,8 @@ export async function removeBackgrounds(jpeg: Buffer): Promise<Buffer> {
   );
   for (let start = 0; start < source.length; start += raw.width) {
     const end = start + raw.width;
-    eraseBubbleEdges(source.subarray(start, end), output.subarray(start, end));
+    const runs = findBackgroundRuns(source.subarray(start, end), background.subarray(start, end));
+    eraseBubbleEdges(output.subarray(start, end), runs);
   }
   return sharp(output, { raw }).withDensity(OUTPUT_DPI).png().toBuffer();
 }

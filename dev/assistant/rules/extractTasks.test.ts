@@ -25,6 +25,7 @@ test.each([
     [{ title: 'Call Sam', dueDate: '2027-01-12', dueTime: '15:00' }],
   ],
   ['Order ink. Actually, never mind. Water the ferns.', [{ title: 'Water the ferns' }]],
+  ['i have a haircut tomorrow', [{ title: 'Haircut', dueDate: '2027-01-08' }]],
   ['it was a lovely day', []],
 ])('extracts the tasks of the transcript "%s"', (transcript, expected) => {
   expect(extractTasks(normalizeTranscript(transcript), 'speech', context)).toMatchObject(expected);

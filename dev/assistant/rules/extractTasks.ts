@@ -17,6 +17,7 @@ const ACTION_PREFIX = new RegExp(
   `^(?!(?:do (?:you|i|we|not)|(?:tell|give) me|take care$)\\b)${ACTION_VERB} (?!is |was )`,
   'i',
 );
+const APPOINTMENT_PREFIX = /^(?:i|we)(?: have|'ve got) an? (?!lot |bit )/i;
 const CORRECTION_PREFIX = new RegExp(`^${CORRECTION_PHRASE} `, 'i');
 const RETRACTION_PREFIX = new RegExp(`^${RETRACTION_PHRASE}`, 'i');
 const REMARK = new RegExp(`\\b${REMARK_WORD}\\b`, 'i');
@@ -57,12 +58,13 @@ function findTaskPhrase(
     return findTaskPhrase(remainder, source, options) ?? remainder;
   }
   if (ACTION_PREFIX.test(request)) return request;
-  if (source === 'document' || REMARK.test(clause)) return null;
 
+  const subject = clause.replace(APPOINTMENT_PREFIX, '');
+  if (source === 'document' || REMARK.test(subject)) return null;
   // "Dentist on Monday" needs no verb when it is addressed to Lisa, and a spoken verb may be misheard.
   const isTask =
-    source === 'speech' ? clause.includes(' ') : parseQuickAdd(clause, options).dueDate !== null;
-  return isTask ? clause : null;
+    source === 'speech' ? subject.includes(' ') : parseQuickAdd(subject, options).dueDate !== null;
+  return isTask ? subject : null;
 }
 
 export function extractTasks(

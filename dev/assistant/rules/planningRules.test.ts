@@ -57,6 +57,11 @@ test.each([
   });
 });
 
+test('"remember that" proposes the rest of the sentence as a memory', () => {
+  const reply = sendMessage('Remember that Fridays are for errands', { memory: [] });
+  expect(reply.proposedMemory).toBe('Fridays are for errands.');
+});
+
 test('a review note names the completed, moved and open tasks', () => {
   expect(writeReviewNote(REVIEW_INPUT, createJobContext({ tone: 'direct' }))).toBe(
     'You finished “Tidy the shed”. You moved “Call Sam”. That leaves “Return the books”.',

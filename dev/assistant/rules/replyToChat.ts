@@ -13,6 +13,7 @@ const POSTPONE_QUESTION = /\b(?:what (?:can|could) (?:wait|i (?:skip|drop|leave)
 const STUCK_STATEMENT = /\b(?:putting off|stuck on|avoiding|dreading) ([^.,?!\n]+)/i;
 const PREFERENCE_STATEMENT =
   /\bi (prefer|like|dislike|hate|(?:work|think)(?= (?:best|better))) ([^.?!\n]+)/i;
+const MEMORY_REQUEST = /\bremember that ([^.?!\n]+)/i;
 
 type PartialReply = Pick<ChatReply, 'text'> & Partial<ChatReply>;
 
@@ -76,13 +77,20 @@ function proposeTasks(
 }
 
 /** Turns "I prefer mornings" into "Prefers mornings." */
-function proposeMemory(message: string, { memory, tone }: JobContext): PartialReply | null {
+function findPreference(message: string): string | null {
   const [, verb, complement] = PREFERENCE_STATEMENT.exec(message) ?? [];
-  if (!verb || !complement) return null;
+  const statement = verb
+    ? `${verb.toLowerCase()}s ${complement}`
+    : MEMORY_REQUEST.exec(message)?.[1];
+  return statement ? `${capitalizeText(statement.trim())}.` : null;
+}
+
+function proposeMemory(message: string, { memory, tone }: JobContext): PartialReply | null {
+  const proposedMemory = findPreference(message);
+  if (proposedMemory === null) return null;
 
   const phrases = CHAT_PHRASES[tone];
   if (memory === null) return { text: phrases.memoryOff };
-  const proposedMemory = `${capitalizeText(verb.toLowerCase())}s ${complement.trim()}.`;
   if (memory.includes(proposedMemory)) return { text: phrases.memoryKnown };
   return { text: phrases.memoryOffer, proposedMemory };
 }
