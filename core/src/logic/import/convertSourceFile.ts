@@ -38,6 +38,7 @@ export function* convertSourceFile(file: SourceFile, now: Timestamp): Job<Import
     if (list.name !== name) skipped.push({ reason: 'longListName', name });
   }
 
+  const emptyTask = createTask({ id: '', title: '', source: 'typed' }, now);
   const keyCounts = new Map<string, number>();
   const tasks = yield* mapItems(file.tasks, (source, index) => {
     const key = getTaskKey(source);
@@ -46,19 +47,16 @@ export function* convertSourceFile(file: SourceFile, now: Timestamp): Job<Import
 
     const { isTruncated, ...text } = fitTaskText(source);
     if (isTruncated) skipped.push({ reason: 'longNotes', name: text.title });
-    const task = createTask(
-      {
-        ...text,
-        ...source.fields,
-        id: createNameBasedUuid(`${key}${duplicateIndex}`, ID_NAMESPACE),
-        listId: listsByName.get(source.listName)?.id ?? null,
-        order: (index + 1) * ORDER_GAP,
-        source: 'typed',
-      },
-      now,
-    );
-    // An old `updatedAt` lets the local store archive finished tasks instead of loading them at start.
-    return { ...task, status: deriveTaskStatus(task), updatedAt: task.completedAt ?? now };
+    const task = {
+      ...emptyTask,
+      ...text,
+      ...source.fields,
+      id: createNameBasedUuid(`${key}${duplicateIndex}`, ID_NAMESPACE),
+      listId: listsByName.get(source.listName)?.id ?? null,
+      order: (index + 1) * ORDER_GAP,
+    };
+    task.status = deriveTaskStatus(task);
+    return task;
   });
   return { tasks, lists: [...listsByName.values()], skipped };
 }

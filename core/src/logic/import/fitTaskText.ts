@@ -24,8 +24,13 @@ function isDone(task: SourceTask): boolean {
 /** What a step cannot hold, under the step's title. A subtask beyond the step limit is all text. */
 function describeSubtask(subtask: SourceTask, index: number): string {
   const { title, tail } = splitTitle(subtask.title);
-  const schedule = subtask.fields.dueDate ? formatDetails({ date: subtask.scheduleText }) : [];
-  const text = joinText([tail, ...subtask.paragraphs, ...schedule, ...subtask.details], '\n');
+  const { dueDate, reminderAt, priority = 'none' } = subtask.fields;
+  const fieldDetails = formatDetails({
+    date: dueDate ? subtask.scheduleText : '',
+    reminder: reminderAt?.replace('T', ' ') ?? '',
+    priority: priority === 'none' ? '' : priority,
+  });
+  const text = joinText([tail, ...subtask.paragraphs, ...fieldDetails, ...subtask.details], '\n');
   if (index >= MAX_STEP_COUNT)
     return joinText([`${isDone(subtask) ? '☑' : '☐'} ${title}`, text], '\n');
   return text && `${title}\n${text}`;

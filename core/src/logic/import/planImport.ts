@@ -49,7 +49,7 @@ export function* planImport(
       listId: existingListIds.get(task.listId) ?? task.listId,
       order: task.order + taskOrderOffset,
     };
-    return stampRecord('tasks', storedTask, added, task.updatedAt);
+    return stampRecord('tasks', storedTask, added, now);
   });
 
   const usedListIds = new Set(tasks.map((task) => task.listId));

@@ -70,6 +70,17 @@ test('checklist lines, and a child row above its parent, become steps', () => {
   });
 });
 
+test("a child's date, reminder and priority go into the parent's notes", () => {
+  const child = { Title: 'Beta', parentId: '1', taskId: '2', Priority: '5', Reminder: '-PT1H' };
+  const { tasks } = importRows(
+    { ...child, 'Due Date': '2027-02-01T10:00:00+0000' },
+    { taskId: '1' },
+  );
+  expect(tasks[0].notes).toBe(
+    'Beta\nDate: 2027-02-01 10:00\nReminder: 2027-02-01 09:00\nPriority: high',
+  );
+});
+
 test('a child whose parent is missing is a task', () => {
   expect(importRows({ taskId: '1', parentId: '99' }).tasks).toMatchObject([{ title: 'Alpha' }]);
 });

@@ -1,11 +1,11 @@
 import type { Priority } from '../../domain/task';
 import { joinWallClock, shiftWallClock, splitWallClock } from '../days';
 import type { CsvRow } from './csvTable';
-import { inferDateOrder, isAmbiguousDate, toZonedWallClock } from './fileDates';
+import { inferDateOrder, isAmbiguousDate, toZonedWallClock, type DateOrder } from './fileDates';
 import type { ImportOptions } from './importResult';
 import type { Job } from './job';
 import { createSourceTask, formatDetails, type SourceFile, type SourceTask } from './sourceTask';
-import { parseTodoistDate, type TodoistDateContext } from './todoistDates';
+import { createTodoistDateParser, type TodoistDateParser } from './todoistDates';
 
 export const TODOIST_COLUMNS = ['type', 'content'];
 
@@ -13,7 +13,8 @@ const PRIORITY_BY_LEVEL: Record<number, Priority> = { 1: 'high', 2: 'high', 3: '
 
 type ProjectState = SourceFile & {
   listName: string;
-  dates: TodoistDateContext;
+  order: DateOrder;
+  parseDate: TodoistDateParser;
   sectionName: string;
   /** The task or subtask that a comment or reminder row belongs to. */
   lastTask?: SourceTask;
@@ -26,17 +27,14 @@ function getProjectName(fileName: string): string {
 
 function readTask(
   { getCell, getCode }: CsvRow,
-  { listName, dates, skipped }: ProjectState,
+  { listName, order, parseDate, skipped }: ProjectState,
 ): SourceTask {
   const title = getCell('content');
   const dateColumn = getCell('date') === '' ? 'deadline' : 'date';
   const scheduleText = getCell(dateColumn);
-  const deadline = parseTodoistDate(getCell('deadline'), getCell('deadlinelang'), dates);
-  const schedule = parseTodoistDate(scheduleText, getCell(`${dateColumn}lang`), dates);
-  if (
-    isAmbiguousDate(scheduleText, dates.order) ||
-    (!schedule && /^[\d\s./:-]+$/.test(scheduleText))
-  ) {
+  const deadline = parseDate(getCell('deadline'), getCell('deadlinelang'));
+  const schedule = parseDate(scheduleText, getCell(`${dateColumn}lang`));
+  if (isAmbiguousDate(scheduleText, order) || (!schedule && /^[\d\s./:-]+$/.test(scheduleText))) {
     skipped.push({ reason: 'unclearDate', name: `${title} (${scheduleText})` });
   }
   return createSourceTask({
@@ -117,13 +115,14 @@ export function* readTodoistRows(
 ): Job<SourceFile> {
   const listName = getProjectName(fileName);
   const today = splitWallClock(toZonedWallClock(now, timeZone)).day;
-  const dates = { today, timeZone, order: inferDateOrder(rows, ['date', 'deadline']) };
+  const order = inferDateOrder(rows, ['date', 'deadline']);
   const project: ProjectState = {
     tasks: [],
     listNames: [listName],
     skipped: [],
     listName,
-    dates,
+    order,
+    parseDate: createTodoistDateParser({ today, timeZone, order }),
     sectionName: '',
   };
   for (const [index, row] of rows.entries()) {

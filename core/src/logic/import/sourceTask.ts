@@ -32,6 +32,7 @@ const DETAIL_LABELS = {
   deadline: 'Deadline',
   duration: 'Duration',
   pastDate: 'Was planned for',
+  priority: 'Priority',
   reminder: 'Reminder',
   repeat: 'Repeat',
   section: 'Section',

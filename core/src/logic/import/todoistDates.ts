@@ -4,7 +4,10 @@ import { parseSchedule } from '../quickAdd/parseSchedule';
 import type { ParsedSchedule } from '../quickAdd/resolveSchedule';
 import { isAmbiguousDate, parseFileDate, toZonedWallClock, type DateOrder } from './fileDates';
 
-export type TodoistDateContext = { today: DayString; timeZone: string; order: DateOrder };
+type TodoistDateContext = { today: DayString; timeZone: string; order: DateOrder };
+
+/** Parses a DATE or DEADLINE cell. Words are read only if `language` is English or empty. */
+export type TodoistDateParser = (text: string, language: string) => ParsedSchedule | null;
 
 // In Todoist, "every 2nd Friday" is monthly. A Repeat cannot express that.
 const MONTHLY_WEEKDAY_REPEAT = /\b(?:2nd|second) (?:mon(?!th)|tue|wed|thu|fri|sat|sun)/i;
@@ -19,8 +22,7 @@ function toQuickAddSyntax(text: string): string {
     .replace(/^every!/i, 'every');
 }
 
-/** Parses a DATE or DEADLINE cell. Words are read only if `language` is English or empty. */
-export function parseTodoistDate(
+function parseTodoistDate(
   text: string,
   language: string,
   { today, timeZone, order }: TodoistDateContext,
@@ -37,4 +39,14 @@ export function parseTodoistDate(
   }
   if (!/^(?:en\b|$)/i.test(language) || MONTHLY_WEEKDAY_REPEAT.test(text)) return null;
   return parseSchedule(toQuickAddSyntax(text), today, order === 'dayFirst' ? 'en-GB' : 'en-US');
+}
+
+/** Caches its results, because a file repeats a few date texts many times. */
+export function createTodoistDateParser(context: TodoistDateContext): TodoistDateParser {
+  const schedules = new Map<string, ParsedSchedule | null>();
+  return (text, language) => {
+    const key = `${language}:${text}`;
+    if (!schedules.has(key)) schedules.set(key, parseTodoistDate(text, language, context));
+    return schedules.get(key) ?? null;
+  };
 }

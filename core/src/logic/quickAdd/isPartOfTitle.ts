@@ -109,7 +109,7 @@ function isQuantity({ phrase, tokens, words, previousWord, verb }: PhraseContext
   return words.startsWith('in ') && tokens.some(({ normalized }) => GOAL_WORDS.has(normalized));
 }
 
-/** "Ask if they open on Sunday". */
+/** "Ask if they open on Sunday", "ask about paying annually". */
 function isInSubordinateClause({ phrase, tokens }: PhraseContext): boolean {
   for (let index = phrase.startIndex - 1; index >= 0; index -= 1) {
     if (SEPARATORS.has(getWord(tokens, index))) return false;
