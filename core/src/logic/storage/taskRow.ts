@@ -117,31 +117,23 @@ function areOptionalFields(fields: unknown): boolean {
   );
 }
 
+/** In the order of TaskRow. */
+const COLUMN_GUARDS = Object.values({
+  id: isString,
+  title: isString,
+  order: isNumber,
+  createdAt: isNumber,
+  updatedAt: isNumber,
+  version: isNumber,
+  dirty: isNumber,
+  dueDate: createNullableGuard(isDay),
+  completedAt: createNullableGuard(isNumber),
+  stamps: createArrayGuard(isStampRow),
+  optionalFields: areOptionalFields,
+});
+
 function isTaskRow(row: unknown): row is TaskRow {
-  if (!Array.isArray(row)) return false;
-  const [
-    id,
-    title,
-    order,
-    createdAt,
-    updatedAt,
-    version,
-    dirty,
-    dueDate,
-    completedAt,
-    stamps,
-    fields,
-  ] = row;
-  return (
-    isString(id) &&
-    isString(title) &&
-    [order, createdAt, updatedAt, version, dirty].every(isNumber) &&
-    (dueDate === null || isDay(dueDate)) &&
-    (completedAt === null || isNumber(completedAt)) &&
-    Array.isArray(stamps) &&
-    stamps.every(isStampRow) &&
-    areOptionalFields(fields)
-  );
+  return Array.isArray(row) && COLUMN_GUARDS.every((guard, index) => guard(row[index]));
 }
 
 export function encodeTaskRow(task: Task): TaskRow {

@@ -1,6 +1,6 @@
 import type { Timestamp } from '@dayfern/core/domain/time';
 
-export type SyncProgress = { completedCount: number; totalCount: number };
+type SyncProgress = { completedCount: number; totalCount: number };
 
 export type SyncState = {
   /** `refused` means that this device has no access to the account. */
