@@ -2,6 +2,7 @@ import { execa } from 'execa';
 import { createWriteStream, existsSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
 import { PROJECT_ID } from '../addresses';
 import { OFFLINE_ENVIRONMENT } from '../scripts/offlineEnvironment';
 import { requireEmulatorPrerequisites } from '../scripts/prerequisites';
@@ -68,7 +69,8 @@ export async function startEmulators(options: BackendOptions): Promise<Emulators
   subprocess.all.pipe(createWriteStream(logPath));
 
   const ready = new Promise<void>((resolve, reject) => {
-    createInterface(subprocess.all).on('line', (line) => {
+    createInterface(subprocess.all).on('line', (coloredLine) => {
+      const line = stripVTControlCharacters(coloredLine);
       if (line.includes(READY_LINE)) resolve();
       if (FORWARDED_LINE.test(line)) console.log(`[emulators] ${line}`);
     });
