@@ -2,12 +2,13 @@ import { renderScreenshot } from '@dayfern/dev/eval/renderScreenshot';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { expectTaskTitles, getButton, getSheet, openApp, openWorkbench } from './support/app';
-import { pickImage, saveCapture } from './support/capture';
+import { isFunctionUrl, pickImage, saveCapture, warmUpFunction } from './support/capture';
 import { test } from './support/fixtures';
 import { buyPlus } from './support/plus';
-import { ports } from '../support/testAddresses';
 
 const UPLOAD_URL = '**/companion-extractFromImage';
+
+test.beforeAll(() => warmUpFunction('companion-extractFromImage'));
 
 function renderNote() {
   return renderScreenshot('note', ['call dentist, pay rent']);
@@ -32,10 +33,7 @@ test.describe('with Plus', () => {
     const messages = ['Good morning', 'Can you book the car service?', 'Please pay the gas bill'];
     await pickImage(page, await renderScreenshot('darkChat', messages));
     await getButton(page, 'Allow').click();
-    await expectTaskTitles(getSheet(page), [
-      expect.stringMatching(/book the car service$/i),
-      'Pay the gas bill',
-    ]);
+    await expectTaskTitles(getSheet(page), ['Book the car service', 'Pay the gas bill']);
   });
 
   test('a photo is uploaded downscaled and without its metadata', async ({ page }) => {
@@ -63,14 +61,11 @@ test.describe('with Plus', () => {
 
   test('a capture that loses the network finishes by itself after a reload', async ({ page }) => {
     let network = 'online';
-    await page.route(
-      (url) => url.port === String(ports.functions),
-      (route) => {
-        const isUpload = route.request().url().endsWith('extractFromImage');
-        if (isUpload && network === 'online') network = 'dropped';
-        return network === 'dropped' ? route.abort('connectionreset') : route.continue();
-      },
-    );
+    await page.route(isFunctionUrl, (route) => {
+      const isUpload = route.request().url().endsWith('extractFromImage');
+      if (isUpload && network === 'online') network = 'dropped';
+      return network === 'dropped' ? route.abort('connectionreset') : route.continue();
+    });
     await pickImage(page, await renderNote());
     await getButton(page, 'Allow').click();
     await expect(getSheet(page).getByRole('status')).toHaveText('Lisa needs a connection');
@@ -85,16 +80,28 @@ test.describe('with Plus', () => {
   });
 });
 
-test('a free user types the tasks of a shared screenshot beside it', async ({ page }) => {
-  const { app, panel } = await openWorkbench(page);
-  const file = { name: 'note.jpg', mimeType: 'image/jpeg', buffer: await renderNote() };
-  await panel.getByLabel('Images').setInputFiles(file);
-  await expect(getButton(app, 'Upgrade')).toBeVisible();
+test.describe('a free user’s shared screenshot', () => {
+  async function shareNote(page) {
+    const { app, panel } = await openWorkbench(page);
+    const file = { name: 'note.jpg', mimeType: 'image/jpeg', buffer: await renderNote() };
+    await panel.getByLabel('Images').setInputFiles(file);
+    return app;
+  }
 
-  await getButton(app, 'Type it myself').click();
-  await expect(app.getByRole('img', { name: 'Your image' })).toBeVisible();
-  await getSheet(app).getByRole('textbox').fill('Pay rent today');
-  await saveCapture(app, 'Save 1 task');
+  test('is read after an upgrade', async ({ page }) => {
+    const app = await shareNote(page);
+    await getButton(app, 'Upgrade').click();
+    await getButton(app, 'Buy').click();
+    await getButton(app, 'Allow').click();
+    await expectTaskTitles(getSheet(app), ['Call dentist', 'Pay rent']);
+  });
 
-  await expectTaskTitles(app, ['Pay rent']);
+  test('stays in view while its tasks are typed', async ({ page }) => {
+    const app = await shareNote(page);
+    await getButton(app, 'Type it myself').click();
+    await expect(app.getByRole('img', { name: 'Your image' })).toBeVisible();
+    await getSheet(app).getByRole('textbox').fill('Pay rent today');
+    await saveCapture(app, 'Save 1 task');
+    await expectTaskTitles(app, ['Pay rent']);
+  });
 });

@@ -3,7 +3,6 @@ import { getAccountReference } from '@dayfern/functions/src/account/accountDocum
 import { createServerServices } from '@dayfern/functions/src/adapters/firebaseAdmin';
 import { expect } from '@playwright/test';
 import { decodeJwt } from 'jose';
-import { ports } from '../support/testAddresses';
 import {
   expectTaskTitles,
   getButton,
@@ -15,6 +14,7 @@ import {
 } from './support/app';
 import {
   getFakeMicrophoneOptions,
+  isFunctionUrl,
   saveCapture,
   startRecording,
   waitForRecordedSeconds,
@@ -73,10 +73,7 @@ test.describe('while offline', () => {
     await openApp(page, { time: THURSDAY_MORNING });
     await startRecording(page);
     await waitForRecordedSeconds(page, 1);
-    await context.route(
-      (url) => url.port === String(ports.functions),
-      (route) => route.abort('internetdisconnected'),
-    );
+    await context.route(isFunctionUrl, (route) => route.abort('internetdisconnected'));
   });
 
   test('a free recording stops by itself after 60 s and waits in the queue', async ({ page }) => {

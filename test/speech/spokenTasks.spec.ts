@@ -3,7 +3,12 @@ import { expect } from '@playwright/test';
 import { execa } from 'execa';
 import path from 'node:path';
 import { expectTaskTitles, getButton, getSheet, openApp } from '../browser/support/app';
-import { getFakeMicrophoneOptions, recordVoiceNote, saveCapture } from '../browser/support/capture';
+import {
+  getFakeMicrophoneOptions,
+  recordVoiceNote,
+  saveCapture,
+  warmUpFunction,
+} from '../browser/support/capture';
 import { test } from '../browser/support/fixtures';
 
 // Chromium reads this file each time a recording starts, so the tests must not overlap.
@@ -12,6 +17,8 @@ const SPEECH_PATH = path.join(CACHE_DIRECTORY, 'speech.wav');
 
 test.describe.configure({ mode: 'default' });
 test.use({ launchOptions: getFakeMicrophoneOptions(MICROPHONE_PATH), permissions: ['microphone'] });
+
+test.beforeAll(() => warmUpFunction('companion-transcribeVoice'));
 
 async function writeMicrophoneInput(ffmpegArguments) {
   await execa('ffmpeg', ['-nostdin', '-y', ...ffmpegArguments, '-ar', '48000', MICROPHONE_PATH]);

@@ -1,6 +1,8 @@
+import { LOOPBACK_HOST, PROJECT_ID } from '@dayfern/dev/addresses';
 import { OFFLINE_CHROMIUM_ARGUMENTS } from '@dayfern/dev/scripts/offlineEnvironment';
 import { requireChromiumPath } from '@dayfern/dev/scripts/prerequisites';
 import { expect } from '@playwright/test';
+import { ports } from '../../support/testAddresses';
 import { getButton, getSheet } from './app';
 
 /** Launch options for a microphone that beeps, or plays `wavPath` once for each recording. */
@@ -8,6 +10,17 @@ export function getFakeMicrophoneOptions(wavPath) {
   const args = [...OFFLINE_CHROMIUM_ARGUMENTS, '--use-fake-device-for-media-stream'];
   if (wavPath) args.push(`--use-file-for-fake-audio-capture=${wavPath}%noloop`);
   return { executablePath: requireChromiumPath(), args };
+}
+
+export function isFunctionUrl(url) {
+  return url.port === String(ports.functions);
+}
+
+/** Starts the function's process, so that a cold start does not count against the app's timeout. */
+export async function warmUpFunction(functionName) {
+  const url = `http://${LOOPBACK_HOST}:${ports.functions}/${PROJECT_ID}/us-central1/${functionName}`;
+  const response = await fetch(url, { method: 'OPTIONS' });
+  if (!response.ok) throw new Error(`OPTIONS ${url} returned ${response.status}`);
 }
 
 export async function startRecording(page) {
