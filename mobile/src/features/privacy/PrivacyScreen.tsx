@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { privacyStrings } from '../../strings/privacy';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { PrivacyContent } from './PrivacyContent';
@@ -7,7 +8,10 @@ export function PrivacyScreen(): ReactNode {
   return (
     <Screen title={privacyStrings.title}>
       <ScreenScrollView>
-        <PrivacyContent />
+        {/* Focusable, so that a keyboard can scroll text that has no controls. */}
+        <View tabIndex={0}>
+          <PrivacyContent />
+        </View>
       </ScreenScrollView>
     </Screen>
   );

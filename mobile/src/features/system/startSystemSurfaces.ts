@@ -2,10 +2,10 @@ import { parseAppLink } from '@dayfern/core/logic/system/appLinks';
 import type { Unsubscribe } from '@dayfern/core/ports/device';
 import type { Runtime } from '../../store/runtime';
 import { createSerialJob } from '../../store/system/createSerialJob';
-import { reconcileLiveActivity } from '../../store/system/reconcileLiveActivity';
-import { reconcileWidget } from '../../store/system/reconcileWidget';
+import { createLiveActivityReconciler } from '../../store/system/liveActivityReconciler';
 import { takeSharedItems } from '../../store/system/takeSharedItems';
 import { takeShortcutCommands } from '../../store/system/takeShortcutCommands';
+import { createWidgetReconciler } from '../../store/system/widgetReconciler';
 import { systemStrings } from '../../strings/system';
 import { showToast } from '../../ui/toast/toastStore';
 import { openAppLink } from './openAppLink';
@@ -19,8 +19,8 @@ export function startSystemSurfaces(runtime: Runtime): Unsubscribe {
   const openUrls = new Set<string>();
   let reconcileTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const updateWidget = createSerialJob('widget', () => reconcileWidget(runtime));
-  const updateLiveActivity = createSerialJob('liveActivity', () => reconcileLiveActivity(runtime));
+  const updateWidget = createSerialJob('widget', createWidgetReconciler(runtime));
+  const updateLiveActivity = createSerialJob('liveActivity', createLiveActivityReconciler(runtime));
   const takeShare = createSerialJob('share', async () => {
     if ((await takeSharedItems(runtime)) > 0) showToast(systemStrings.unreadableShare);
   });

@@ -3,11 +3,9 @@ import { planWidgetTimeline } from '@dayfern/core/logic/system/widgetTimeline';
 import type { DonePress, Widget, WidgetEntry } from '@dayfern/core/ports/systemServices';
 import isEqual from 'fast-deep-equal';
 import { selectOpenTasks } from '../records/selectors';
-import { definePerRuntime, type Runtime } from '../runtime';
+import type { Runtime } from '../runtime';
 import { completeTask, findTask } from '../tasks/taskActions';
 import { summarizeTask } from './summarizeTask';
-
-const getPublished = definePerRuntime((): { timeline?: WidgetEntry[] } => ({}));
 
 function applyDonePress(runtime: Runtime, press: DonePress): void {
   const task = findTask(runtime, press.taskId);
@@ -28,20 +26,23 @@ async function storeDonePresses(runtime: Runtime, widget: Widget): Promise<numbe
   return storedCount;
 }
 
-/** Stores the presses of Done, and only then replaces the timeline that records them. */
-export async function reconcileWidget(runtime: Runtime): Promise<void> {
+/** The reconciler stores the presses of Done, and only then replaces the timeline that has them. */
+export function createWidgetReconciler(runtime: Runtime): () => Promise<void> {
   const { widget } = runtime.services;
-  if (!widget) return;
+  let publishedTimeline: WidgetEntry[] | undefined;
 
-  const pressCount = await storeDonePresses(runtime, widget);
-  const timeline = planWidgetTimeline(
-    selectOpenTasks(runtime.records.state.getState()),
-    runtime.clock.state.getState().today,
-    (task, day) => summarizeTask(runtime, task, day),
-  );
+  return async () => {
+    if (!widget) return;
 
-  const published = getPublished(runtime);
-  if (pressCount === 0 && isEqual(timeline, published.timeline)) return;
-  widget.replaceTimeline(timeline);
-  published.timeline = timeline;
+    const pressCount = await storeDonePresses(runtime, widget);
+    const timeline = planWidgetTimeline(
+      selectOpenTasks(runtime.records.state.getState()),
+      runtime.clock.state.getState().today,
+      (task, day) => summarizeTask(runtime, task, day),
+    );
+    if (pressCount === 0 && isEqual(timeline, publishedTimeline)) return;
+
+    widget.replaceTimeline(timeline);
+    publishedTimeline = timeline;
+  };
 }

@@ -3,11 +3,9 @@ import { findTaskInProgress } from '@dayfern/core/logic/system/taskInProgress';
 import type { LiveActivityContent } from '@dayfern/core/ports/systemServices';
 import isEqual from 'fast-deep-equal';
 import { selectOpenTasks } from '../records/selectors';
-import { definePerRuntime, type Runtime } from '../runtime';
+import type { Runtime } from '../runtime';
 import { issueDoneToken } from './doneToken';
 import { summarizeTask } from './summarizeTask';
-
-const getPublished = definePerRuntime((): { content?: LiveActivityContent | null } => ({}));
 
 async function buildContent(runtime: Runtime): Promise<LiveActivityContent | null> {
   const openTasks = selectOpenTasks(runtime.records.state.getState());
@@ -20,14 +18,17 @@ async function buildContent(runtime: Runtime): Promise<LiveActivityContent | nul
 }
 
 /** Unchanged content is not shown again, so an activity that the user dismissed stays dismissed. */
-export async function reconcileLiveActivity(runtime: Runtime): Promise<void> {
+export function createLiveActivityReconciler(runtime: Runtime): () => Promise<void> {
   const { liveActivity } = runtime.services;
-  if (!liveActivity) return;
+  let publishedContent: LiveActivityContent | null | undefined;
 
-  const content = await buildContent(runtime);
-  const published = getPublished(runtime);
-  if (isEqual(content, published.content)) return;
+  return async () => {
+    if (!liveActivity) return;
 
-  await (content ? liveActivity.show(content) : liveActivity.end());
-  published.content = content;
+    const content = await buildContent(runtime);
+    if (isEqual(content, publishedContent)) return;
+
+    await (content ? liveActivity.show(content) : liveActivity.end());
+    publishedContent = content;
+  };
 }

@@ -1,0 +1,39 @@
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
+import { takeConsoleMessages } from './consoleMessages';
+import { installNativeModules, resetNativeState } from './nativeModules';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// The test renderer computes no layout, and FlashList renders no row without one.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
+}));
+
+installNativeModules();
+
+// React Native defines these in InitializeCore, which its Jest preset skips.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+globalThis.cancelIdleCallback = (callbackId) => clearTimeout(callbackId);
+
+/** Thursday 2027-01-07 09:00 in the zone of the test process. */
+const START_TIME = new Date(2027, 0, 7, 9);
+
+jest.useFakeTimers();
+
+beforeEach(() => {
+  jest.setSystemTime(START_TIME);
+  resetNativeState();
+});
+
+afterEach(() => {
+  expect(takeConsoleMessages()).toEqual([]);
+});
