@@ -25,7 +25,7 @@ test.each([
   ['Recording', 'Today', ['Capture', 'Record']],
   ['Settings', 'Today', ['Settings']],
   ['Your email', 'Today', ['Settings', /^Add an email/]],
-  ['Delete your account?', 'Today', ['Settings', 'Delete account']],
+  ['Delete account?', 'Today', ['Settings', 'Delete account']],
   ['What Lisa remembers', 'Today', ['Settings', /^What Lisa remembers/]],
   ['Quiet time', 'Today', ['Settings', /^Quiet time/]],
   ['Dayfern Plus', 'Today', ['Settings', /^Dayfern Plus/]],

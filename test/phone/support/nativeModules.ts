@@ -4,7 +4,11 @@ import { nativeAudio, nativeImageManipulator } from './nativeMedia';
 import { nativeWidgets, resetWidgetState } from './nativeWidgets';
 
 /** What the operating system holds. Each Expo package runs its own JavaScript on top of this. */
-export const nativeState = { sharedPayloads: [], scheduledNotifications: new Map() };
+export const nativeState = {
+  pickedDocument: null,
+  sharedPayloads: [],
+  scheduledNotifications: new Map(),
+};
 
 export function resetNativeState() {
   nativeState.sharedPayloads = [];
@@ -18,6 +22,7 @@ const NATIVE_MODULES = {
   ExpoWidgets: nativeWidgets,
   ExpoAudio: { ...nativeAudio, requestRecordingPermissionsAsync: grantPermission },
   ExpoImageManipulator: nativeImageManipulator,
+  ExpoDocumentPicker: { getDocumentAsync: async () => ({ assets: [nativeState.pickedDocument] }) },
   ExpoSharing: {
     getSharedPayloads: () => nativeState.sharedPayloads,
     clearSharedPayloads: () => void (nativeState.sharedPayloads = []),

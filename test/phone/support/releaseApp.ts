@@ -35,6 +35,10 @@ export async function launchApp({ url = null } = {}) {
   await advanceTime();
 }
 
+export function getRuntime() {
+  return runtime;
+}
+
 export function listStoredTasks() {
   return [...runtime.records.state.getState().tasks.values()];
 }
