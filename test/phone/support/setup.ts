@@ -10,6 +10,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// No test here syncs, and this is the slowest module to transform.
+jest.mock('firebase/firestore', () => ({}));
+
 // The test renderer computes no layout, and FlashList renders no row without one.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
