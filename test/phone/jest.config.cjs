@@ -1,12 +1,6 @@
 const path = require('node:path');
 
-const ES_MODULE_PACKAGES = [
-  '@shopify/flash-list',
-  'firebase',
-  '@firebase',
-  'lucide-react-native',
-  'uuid',
-];
+const ES_MODULE_PACKAGES = ['firebase', '@firebase', 'lucide-react-native', 'uuid'];
 
 function createProject(platform, preset) {
   const { watchPlugins, transform, transformIgnorePatterns, ...presetOptions } = preset;
