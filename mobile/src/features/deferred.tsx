@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 type DeferredModules = typeof import('./deferredModules');
 
-const useDeferredModules = create<{ modules?: DeferredModules }>(() => ({}));
+export const useDeferredModules = create<{ modules?: DeferredModules }>(() => ({}));
 
 export const loadDeferredModules = memoizeAsync(async (): Promise<DeferredModules> => {
   const modules = await import('./deferredModules');

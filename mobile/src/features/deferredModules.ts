@@ -24,3 +24,4 @@ export { startBackgroundWorkers } from './startBackgroundWorkers';
 export { SyncNotice } from './sync/SyncNotice';
 export { WeekScreen } from './week/WeekScreen';
 export { openTaskDetail } from './taskDetail/openTaskDetail';
+export { createQuickAddParser } from './quickAdd/useQuickAddParser';

@@ -13,14 +13,6 @@ jest.mock(
 // No test here syncs, and this is the slowest module to transform.
 jest.mock('firebase/firestore', () => ({}));
 
-// The test renderer computes no layout, and FlashList renders no row without one.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
-}));
-
 installNativeModules();
 
 // React Native defines these in InitializeCore, which its Jest preset skips.

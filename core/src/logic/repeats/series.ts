@@ -14,7 +14,7 @@ function getSeriesId(task: Task): string {
 }
 
 /** Deterministic, so two devices that complete the same occurrence create one successor. */
-function getSuccessorId(task: Task): string {
+export function getSuccessorId(task: Task): string {
   return `${getSeriesId(task)}_${task.seriesIndex + 1}`;
 }
 

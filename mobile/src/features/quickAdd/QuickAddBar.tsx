@@ -11,10 +11,9 @@ import { addTasks } from '../../store/tasks/taskActions';
 import { quickAddStrings, taskStrings } from '../../strings/task';
 import { ComposerBar } from '../../ui/ComposerBar';
 import { showToast } from '../../ui/toast/toastStore';
-import { loadDeferredModules } from '../deferred';
+import { loadDeferredModules, useDeferredModules } from '../deferred';
 import { describeTaskLocation } from '../task/taskFeedback';
 import { QuickAddChips } from './QuickAddChips';
-import { useQuickAddParser } from './useQuickAddParser';
 
 type Props = {
   dueDate?: DayString | null;
@@ -34,12 +33,15 @@ export function QuickAddBar({
   onAddedHere,
 }: Props): ReactNode {
   const runtime = useRuntime();
-  const parseEntry = useQuickAddParser(dueDate);
+  const parseEntry = useDeferredModules().modules?.createQuickAddParser(
+    runtime.services.device,
+    dueDate,
+  );
   const fieldRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [ignoredFields, setIgnoredFields] = useState<QuickAddField[]>([]);
 
-  const entry = text.trim() === '' ? null : parseEntry(text, ignoredFields);
+  const entry = parseEntry && text.trim() !== '' ? parseEntry(text, ignoredFields) : null;
   const isTooLong = entry !== null && !isWithinLength(entry.result.title, MAX_TITLE_LENGTH);
 
   useEffect(() => {
@@ -80,6 +82,7 @@ export function QuickAddBar({
         ref={fieldRef}
         label={quickAddStrings.field}
         placeholder={placeholder}
+        readOnly={!parseEntry}
         enterKeyHint="done"
         value={text}
         onChangeText={changeText}

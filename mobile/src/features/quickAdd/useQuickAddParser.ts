@@ -4,15 +4,15 @@ import {
   type QuickAddField,
   type QuickAddResult,
 } from '@dayfern/core/logic/quickAdd/parseQuickAdd';
+import type { Device } from '@dayfern/core/ports/device';
 import { useRuntime } from '../../store/runtime';
 
 export type ParsedEntry = { result: QuickAddResult; typedFields: QuickAddField[] };
 
+type QuickAddParser = (text: string, ignoredFields: readonly QuickAddField[]) => ParsedEntry;
+
 /** Returns a parser bound to the device's clock and locale. Undated text gets `defaultDay`. */
-export function useQuickAddParser(
-  defaultDay: DayString | null,
-): (text: string, ignoredFields: readonly QuickAddField[]) => ParsedEntry {
-  const { device } = useRuntime().services;
+export function createQuickAddParser(device: Device, defaultDay: DayString | null): QuickAddParser {
   return (text, ignoredFields) => {
     const options = {
       now: new Date(device.getNow()),
@@ -23,4 +23,8 @@ export function useQuickAddParser(
     const { result, typedFields } = analyzeQuickAdd(text, options);
     return { result: { ...result, dueDate: result.dueDate ?? defaultDay }, typedFields };
   };
+}
+
+export function useQuickAddParser(defaultDay: DayString | null): QuickAddParser {
+  return createQuickAddParser(useRuntime().services.device, defaultDay);
 }
