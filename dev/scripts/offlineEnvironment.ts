@@ -8,7 +8,25 @@ export const OFFLINE_ENVIRONMENT = {
   npm_config_offline: 'true',
 };
 
+// Chromium reads only the last --disable-features, so this list replaces Playwright's.
+const DISABLED_CHROMIUM_FEATURES = [
+  // These send requests.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // Playwright expects these to be off.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+  // These start a renderer for each browser context, which costs as much CPU time as a short test.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 export const OFFLINE_CHROMIUM_ARGUMENTS = [
+  `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-sync',
