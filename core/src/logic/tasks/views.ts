@@ -2,6 +2,7 @@ import type { Task } from '../../domain/task';
 import type { TaskList } from '../../domain/taskList';
 import type { DayString } from '../../domain/time';
 import { getDayBounds, getLastWeekDay } from '../days';
+import { memoizeLatest } from '../memoize';
 import { compareByOrder } from '../ordering';
 import { keepFirstOccurrences } from '../repeats/series';
 
@@ -17,15 +18,25 @@ export function isOverdue(task: Task, today: DayString): boolean {
   return task.status === 'open' && task.dueDate !== null && task.dueDate < today;
 }
 
+// Today and every Week column ask on each edit, so they share one pass over the tasks.
+const groupTasksByDay = memoizeLatest((openTasks: readonly Task[], today: DayString) => {
+  const tasksByDay = new Map<DayString | null, Task[]>();
+  for (const task of openTasks) {
+    const day = isOverdue(task, today) ? today : task.dueDate;
+    const dayTasks = tasksByDay.get(day);
+    if (dayTasks) dayTasks.push(task);
+    else tasksByDay.set(day, [task]);
+  }
+  return tasksByDay;
+});
+
 /** The tasks of one Week column. Today also holds the overdue tasks. */
 export function listTasksForDay(
   openTasks: readonly Task[],
   day: DayString,
   today: DayString,
 ): Task[] {
-  return openTasks.filter(
-    (task) => task.dueDate === day || (day === today && isOverdue(task, today)),
-  );
+  return groupTasksByDay(openTasks, today).get(day)?.slice() ?? [];
 }
 
 /** The list of `task`, unless it has none or the list is deleted. */

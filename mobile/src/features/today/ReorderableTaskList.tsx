@@ -56,7 +56,7 @@ export function ReorderableTaskList({ ref, reorderableCount, ...listProps }: Pro
         onScroll={({ nativeEvent }) => controller.setScrollOffset(nativeEvent.contentOffset.y)}
         renderTask={(taskId, index) =>
           index < reorderableCount ? (
-            <ReorderableTaskRow taskId={taskId} index={index} />
+            <ReorderableTaskRow taskId={taskId} />
           ) : (
             <TaskRow taskId={taskId} />
           )

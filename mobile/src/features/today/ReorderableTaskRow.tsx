@@ -36,10 +36,8 @@ function renderHandle({ id, title }: { id: string; title: string }): ReactNode {
 
 export const ReorderableTaskRow = memo(function ReorderableTaskRow({
   taskId,
-  index,
 }: {
   taskId: string;
-  index: number;
 }): ReactNode {
   const controller = getReorderController(useRuntime());
   const offset = useSharedValue(0);
@@ -48,12 +46,12 @@ export const ReorderableTaskRow = memo(function ReorderableTaskRow({
   useLayoutEffect(
     () =>
       controller.state.subscribe(({ drag }, previous) => {
-        const nextOffset = getRowOffset(drag, index);
+        const nextOffset = getRowOffset(drag, taskId);
         if (drag === null || drag.taskId === taskId) offset.set(nextOffset);
-        else if (nextOffset !== getRowOffset(previous.drag, index))
+        else if (nextOffset !== getRowOffset(previous.drag, taskId))
           offset.set(withTiming(nextOffset, { duration: durations.fast }));
       }),
-    [controller, index, offset, taskId],
+    [controller, offset, taskId],
   );
 
   return (

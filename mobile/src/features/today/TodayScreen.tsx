@@ -1,8 +1,9 @@
-import { listTasksDoneOn, listTasksForDay } from '@dayfern/core/logic/tasks/views';
+import { listTasksForDay } from '@dayfern/core/logic/tasks/views';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormatter, useToday } from '../../store/hooks';
+import { selectTasksDoneOn } from '../../store/records/selectors';
 import { commonStrings } from '../../strings/common';
 import { todayStrings } from '../../strings/planner';
 import { EmptyState } from '../../ui/EmptyState';
@@ -56,7 +57,7 @@ export function TodayScreen(): ReactNode {
   const today = useToday();
   const dates = useDateFormatter();
   const openTaskIds = useOpenTaskIds((tasks) => listTasksForDay(tasks, today, today));
-  const doneTaskIds = useDoneTaskIds((records) => listTasksDoneOn(records.tasks.values(), today));
+  const doneTaskIds = useDoneTaskIds((records) => selectTasksDoneOn(records, today));
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);
   const { requestScroll, listProps } = useScrollToAddedTask();
 

@@ -12,6 +12,7 @@ type Drag = {
   taskId: string;
   fromIndex: number;
   toIndex: number;
+  taskIds: string[];
   rowHeights: number[];
   distance: number;
 };
@@ -30,10 +31,11 @@ interface ReorderController {
   endDrag(shouldDrop: boolean): void;
 }
 
-/** The vertical offset of the row at `index` while `drag` is in progress. */
-export function getRowOffset(drag: Drag | null, index: number): number {
+/** The vertical offset of a task's row while `drag` is in progress. */
+export function getRowOffset(drag: Drag | null, taskId: string): number {
   if (drag === null) return 0;
   const { fromIndex, toIndex, rowHeights, distance } = drag;
+  const index = drag.taskIds.indexOf(taskId);
   if (index === fromIndex) return distance;
 
   const draggedHeight = rowHeights[fromIndex] ?? 0;
@@ -94,13 +96,16 @@ function createReorderController(runtime: Runtime): ReorderController {
         runtime.records.state.getState(),
         runtime.clock.state.getState().today,
       );
-      const fromIndex = tasks.findIndex((task) => task.id === taskId);
+      const taskIds = tasks.map((task) => task.id);
+      const fromIndex = taskIds.indexOf(taskId);
       if (fromIndex === -1) return;
 
       pointer = startPointer;
       startScrollOffset = scrollOffset;
       const rowHeights = tasks.map((task) => heightsByTaskId.get(task.id) ?? sizes.control);
-      state.setState({ drag: { taskId, fromIndex, toIndex: fromIndex, rowHeights, distance: 0 } });
+      state.setState({
+        drag: { taskId, fromIndex, toIndex: fromIndex, taskIds, rowHeights, distance: 0 },
+      });
       autoScrollEachFrame();
     },
     movePointer(nextPointer) {

@@ -13,6 +13,8 @@ import { TaskFlatList } from '../task/TaskFlatList';
 import { WeekCard } from './WeekCard';
 import { useDropTarget } from './weekDrag';
 
+const VISIBLE_CARD_COUNT = 5;
+
 type Props = { day: DayString; width: number; onAdd: (day: DayString) => void };
 
 export const DayColumn = memo(function DayColumn({ day, width, onAdd }: Props): ReactNode {
@@ -33,6 +35,8 @@ export const DayColumn = memo(function DayColumn({ day, width, onAdd }: Props): 
       <TaskFlatList
         items={taskIds}
         renderTask={(taskId) => <WeekCard taskId={taskId} />}
+        initialNumToRender={VISIBLE_CARD_COUNT}
+        maxToRenderPerBatch={VISIBLE_CARD_COUNT}
         windowSize={3}
         contentContainerStyle={undefined}
         ListFooterComponent={

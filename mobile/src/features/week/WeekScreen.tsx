@@ -1,6 +1,6 @@
 import type { DayString } from '@dayfern/core/domain/time';
 import { getLastWeekDay, listWeekDays } from '@dayfern/core/logic/days';
-import { useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -38,6 +38,9 @@ function WeekBoard({ onAdd }: { onAdd: (day: DayString) => void }): ReactNode {
   const contentWidth = days.length * (columnWidth + COLUMN_GAP) - COLUMN_GAP + 2 * spacing.lg;
   const scrollPerDay = Math.max(1, contentWidth - windowWidth) / (days.length - 1);
 
+  // The first render holds only the columns in the window; React adds the rest in the background.
+  const columnCount = useDeferredValue(days.length, Math.round(windowWidth / columnWidth));
+
   function selectScrolledDay({ contentOffset }: NativeScrollEvent): void {
     const index = Math.round(contentOffset.x / scrollPerDay);
     setSelectedIndex(Math.min(Math.max(index, 0), days.length - 1));
@@ -58,7 +61,7 @@ function WeekBoard({ onAdd }: { onAdd: (day: DayString) => void }): ReactNode {
         onScroll={({ nativeEvent }) => selectScrolledDay(nativeEvent)}
         contentContainerStyle={styles.columns}
       >
-        {days.map((day) => (
+        {days.slice(0, columnCount).map((day) => (
           <DayColumn key={day} day={day} width={columnWidth} onAdd={onAdd} />
         ))}
       </ScrollView>

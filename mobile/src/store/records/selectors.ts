@@ -7,11 +7,18 @@ import type { Task } from '@dayfern/core/domain/task';
 import type { TaskList } from '@dayfern/core/domain/taskList';
 import type { DayString } from '@dayfern/core/domain/time';
 import { memoizeLatest } from '@dayfern/core/logic/memoize';
-import { listActiveLists, listOpenTasks, listTasksForDay } from '@dayfern/core/logic/tasks/views';
+import {
+  listActiveLists,
+  listOpenTasks,
+  listTasksDoneOn,
+  listTasksForDay,
+} from '@dayfern/core/logic/tasks/views';
 import type { RecordState } from './recordState';
 
 const getOpenTasks = memoizeLatest((tasks: RecordState['tasks']) => listOpenTasks(tasks.values()));
-const getTasksForDay = memoizeLatest(listTasksForDay);
+const getTasksDoneOn = memoizeLatest((tasks: RecordState['tasks'], day: DayString) =>
+  listTasksDoneOn(tasks.values(), day),
+);
 const getActiveLists = memoizeLatest(listActiveLists);
 
 export function selectTask(state: RecordState, id: string): Task | undefined {
@@ -29,7 +36,11 @@ export function selectOpenTasks(state: RecordState): readonly Task[] {
 }
 
 export function selectTodayTasks(state: RecordState, today: DayString): readonly Task[] {
-  return getTasksForDay(selectOpenTasks(state), today, today);
+  return listTasksForDay(selectOpenTasks(state), today, today);
+}
+
+export function selectTasksDoneOn(state: RecordState, day: DayString): readonly Task[] {
+  return getTasksDoneOn(state.tasks, day);
 }
 
 export function selectLists(state: RecordState): readonly TaskList[] {
