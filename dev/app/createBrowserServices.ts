@@ -37,5 +37,7 @@ export function createBrowserServices(): Services {
     ...createBrowserNotificationServices(),
     ...createBrowserSystemServices(),
     ...createBrowserTransferServices(),
+    // A browser keeps no copy of a picked or exported file.
+    deleteTemporaryFiles: () => undefined,
   };
 }

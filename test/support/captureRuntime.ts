@@ -77,11 +77,6 @@ export async function createCaptureRuntime({
   return { runtime, backend, files };
 }
 
-export async function restartRuntime(runtime) {
-  await runtime.database.flush();
-  return createTestRuntime(runtime.services);
-}
-
 export function addVoiceJob(runtime, fields = {}) {
   return addCaptureJob(runtime, { kind: 'voice', ...fields }, 'recording');
 }

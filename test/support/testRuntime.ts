@@ -36,13 +36,26 @@ export function createTestDevice() {
   return device;
 }
 
-/** A loaded runtime. To simulate a restart, pass the `services` of an earlier one. */
-export async function createTestRuntime(services = {}) {
+/** A runtime as it is at the first paint: its reviews are not loaded yet. */
+export async function createStartUpRuntime(services = {}) {
   const runtime = createRuntime({
     storage: createMemoryStorage(),
     device: createTestDevice(),
+    deleteTemporaryFiles() {},
     ...services,
   });
   await runtime.records.load();
   return runtime;
+}
+
+/** A loaded runtime. To simulate a kill, pass the `services` of an earlier one. */
+export async function createTestRuntime(services = {}) {
+  const runtime = await createStartUpRuntime(services);
+  await runtime.records.loadReviews();
+  return runtime;
+}
+
+export async function restartRuntime(runtime) {
+  await runtime.database.flush();
+  return createTestRuntime(runtime.services);
 }

@@ -24,6 +24,10 @@ export function joinWallClock(day: DayString, time: TimeString): WallClockString
   return `${day}T${time}`;
 }
 
+export function toWallClock(instant: Timestamp): WallClockString {
+  return joinWallClock(toDayString(instant), toTimeString(instant));
+}
+
 export function splitWallClock(wallClock: WallClockString): { day: DayString; time: TimeString } {
   return { day: wallClock.slice(0, 10), time: wallClock.slice(11) };
 }

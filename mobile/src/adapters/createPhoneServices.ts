@@ -6,6 +6,7 @@ import { createDevice } from './device';
 import { createNotificationServices } from './notification/createNotificationServices';
 import { pickDateTime } from './pickDateTime';
 import { createSystemServices } from './system/createSystemServices';
+import { deleteTemporaryFiles } from './temporaryFiles';
 import { createTransferServices } from './transfer/createTransferServices';
 
 export function createPhoneServices(loadServer: Services['loadServer']): Services {
@@ -14,6 +15,7 @@ export function createPhoneServices(loadServer: Services['loadServer']): Service
     device: createDevice(),
     loadServer,
     pickDateTime,
+    deleteTemporaryFiles,
     ...createAccountServices(),
     ...createCaptureServices(),
     ...createNotificationServices(),

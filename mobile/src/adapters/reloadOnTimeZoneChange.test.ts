@@ -4,9 +4,11 @@ import { setImmediate } from 'node:timers/promises';
 import { Keyboard } from 'react-native';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { reloadOnTimeZoneChange } from './reloadOnTimeZoneChange';
+import { markLaunchUrlHandled } from './system/links';
 
 vi.mock('expo', () => ({ reloadAppAsync: vi.fn() }));
 vi.mock('react-native', () => ({ Keyboard: { isVisible: vi.fn() } }));
+vi.mock('./system/links', () => ({ markLaunchUrlHandled: vi.fn() }));
 
 beforeEach(() => vi.resetAllMocks());
 
@@ -20,6 +22,11 @@ async function updateClock(changes) {
 test('a new time zone reloads the app', async () => {
   await updateClock({ timeZone: 'Antarctica/Troll' });
   expect(reloadAppAsync).toHaveBeenCalledOnce();
+});
+
+test('the launch link is marked as handled before the reload', async () => {
+  await updateClock({ timeZone: 'Antarctica/Troll' });
+  expect(markLaunchUrlHandled).toHaveBeenCalledBefore(reloadAppAsync);
 });
 
 test('a new minute in the same zone does not reload the app', async () => {

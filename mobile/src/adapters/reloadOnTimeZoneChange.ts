@@ -2,6 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { Keyboard } from 'react-native';
 import type { Runtime } from '../store/runtime';
 import { useSheetStore } from '../ui/sheet/sheetStore';
+import { markLaunchUrlHandled } from './system/links';
 
 /**
  * Hermes caches the UTC offset, so `Date` follows a new time zone only in a new JavaScript runtime.
@@ -15,6 +16,7 @@ export function reloadOnTimeZoneChange({ clock, database }: Runtime): void {
     if (timeZone === launchTimeZone || isEditing) return;
     database
       .flush()
+      .then(markLaunchUrlHandled)
       .then(() => reloadAppAsync(`Time zone changed to ${timeZone}`))
       .catch((error: unknown) => console.warn(`Failed to reload for time zone ${timeZone}`, error));
   });

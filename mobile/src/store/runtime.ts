@@ -23,15 +23,15 @@ export function createRuntime(services: Services): Runtime {
 }
 
 /**
- * Returns a getter that calls `create` once per runtime, on first use. A feature's store therefore
+ * Returns a getter that calls `createInstance` once per runtime, on first use. A feature's store therefore
  * costs nothing at start-up.
  */
 export function definePerRuntime<Instance>(
-  create: (runtime: Runtime) => Instance,
+  createInstance: (runtime: Runtime) => Instance,
 ): (runtime: Runtime) => Instance {
   const instances = new WeakMap<Runtime, Instance>();
   return (runtime) => {
-    const instance = instances.get(runtime) ?? create(runtime);
+    const instance = instances.get(runtime) ?? createInstance(runtime);
     instances.set(runtime, instance);
     return instance;
   };

@@ -22,4 +22,6 @@ export interface Services
   /** Loads Firebase on first use. Rejects with `notConfigured` when the build lacks a setting. */
   loadServer(): Promise<Server>;
   pickDateTime: PickDateTime;
+  /** Deletes the copies that exports, pickers and the recorder leave behind. Never throws. */
+  deleteTemporaryFiles(): void;
 }

@@ -55,6 +55,7 @@ export const importStrings = {
     longNotes: `Notes shortened to ${MAX_NOTES_LENGTH.toLocaleString()} characters`,
     projectText: 'Comments and sections with no task, left out',
     unclearDate: 'Dates with an unclear day or month, kept in the notes',
+    unclearPriority: 'Priorities that could not be read, kept in the notes',
     unknownRow: 'Rows that could not be read, left out',
     unreadableFile: 'Files that could not be read, left out',
     untitledTask: 'Rows with no title, left out',

@@ -5,8 +5,14 @@ import { selectOpenTasks } from '@dayfern/mobile/src/store/records/selectors';
 import { completeTask } from '@dayfern/mobile/src/store/tasks/taskActions';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
+import { SAMPLE_RECORDS } from '../../support/sampleRecords';
 import { createTasks } from '../../support/syncedDevice';
-import { createMemoryStorage, createTestRuntime, TEST_NOW } from '../../support/testRuntime';
+import {
+  createMemoryStorage,
+  createStartUpRuntime,
+  createTestRuntime,
+  TEST_NOW,
+} from '../../support/testRuntime';
 
 const BROWSER_QUOTA_LENGTH = 5_000_000;
 const IDS = fc.sample(fc.noBias(fc.uuid({ version: 4 })), { numRuns: 10_000, seed: 1 });
@@ -14,7 +20,7 @@ const IDS = fc.sample(fc.noBias(fc.uuid({ version: 4 })), { numRuns: 10_000, see
 /** Days since completion, or null for an open task. */
 const SHAPES = {
   history: (index) => (index < 200 ? null : (index - 200) / 15),
-  pile: (index) => (index % 10 < 3 ? null : index % 28),
+  manyOpenTasks: (index) => (index % 10 < 3 ? null : index % 28),
 };
 
 function sumLengths(entries) {
@@ -59,20 +65,20 @@ async function measureLargestEdit({ values }) {
 async function measureStartUpRead({ values }) {
   const storage = createMemoryStorage(new Map(values));
   const multiGet = vi.spyOn(storage, 'multiGet');
-  await createTestRuntime({ storage });
+  await createStartUpRuntime({ storage });
   return sumLengths(multiGet.mock.settledResults.flatMap(({ value }) => value));
 }
 
 const smallHistory = await importTasks('history', 1000);
 const largeHistory = await importTasks('history', 10_000);
-const pile = await importTasks('pile', 10_000);
+const manyOpenTasks = await importTasks('manyOpenTasks', 10_000);
 
 test('10,000 tasks take less than half of the storage of a browser', () => {
   expect(sumLengths(largeHistory.values)).toBeLessThan(BROWSER_QUOTA_LENGTH / 2);
 });
 
 test('an import writes each task about once', () => {
-  expect(pile.writtenLength).toBeLessThan(1.1 * sumLengths(pile.values));
+  expect(manyOpenTasks.writtenLength).toBeLessThan(1.1 * sumLengths(manyOpenTasks.values));
 });
 
 test('an edit with a long history writes at most 8 KB', async () => {
@@ -80,11 +86,20 @@ test('an edit with a long history writes at most 8 KB', async () => {
 });
 
 test('an edit with 3,000 open tasks writes at most 1/30 of the state', async () => {
-  expect(await measureLargestEdit(pile)).toBeLessThanOrEqual(sumLengths(pile.values) / 30);
+  expect(await measureLargestEdit(manyOpenTasks)).toBeLessThanOrEqual(
+    sumLengths(manyOpenTasks.values) / 30,
+  );
 });
 
 test('start-up reads no more with ten times the history', async () => {
   expect(await measureStartUpRead(largeHistory)).toBeLessThanOrEqual(
     await measureStartUpRead(smallHistory),
   );
+});
+
+test('start-up reads no review note', async () => {
+  const { records, database, services } = await createTestRuntime();
+  records.commit({ reviews: [SAMPLE_RECORDS.reviews] });
+  await database.flush();
+  expect(await measureStartUpRead(services.storage)).toBe(0);
 });

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import { COLLECTION_NAMES, type CollectionName, type RecordTypes } from '../../domain/collections';
-import { RECORD_SCHEMAS } from '../../domain/recordSchemas';
+import { COLLECTION_NAMES, type CollectionName } from '../../domain/collections';
 import { ImportError, type ImportResult, type SkippedItem } from '../import/importResult';
 import { mapItems, type Job } from '../import/job';
 import { mapCollections } from '../import/mapCollections';
+import { parseRecord } from '../records/parseRecord';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './writeBackup';
 
 const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.number() });
@@ -38,14 +38,6 @@ function parseCollections(json: string): Record<CollectionName, unknown[]> {
     );
   }
   return backup;
-}
-
-function parseRecord<Name extends CollectionName>(
-  name: Name,
-  entry: unknown,
-): RecordTypes[Name] | null {
-  const result = v.safeParse(RECORD_SCHEMAS[name], entry);
-  return result.success ? ({ ...result.output, dirty: false } as RecordTypes[Name]) : null;
 }
 
 /** The text by which the user knows a record that failed validation, if it has any. */

@@ -1,6 +1,6 @@
 import { casual, GB } from 'chrono-node/en';
 import { parseISO } from 'date-fns/parseISO';
-import { DAY_MS, type Timestamp, type WallClockString } from '../../domain/time';
+import { DAY_MS, type Timestamp } from '../../domain/time';
 import type { CsvRow } from './csvTable';
 
 /** Whether "3/4" in a file means 3 April or March 4. */
@@ -66,42 +66,4 @@ export function parseFileDate(text: string, order: DateOrder): FileDate | null {
     hasTime: result.start.isCertain('hour'),
     hasOffset: result.start.isCertain('timezoneOffset'),
   };
-}
-
-const wallClockFormats = new Map<string, Intl.DateTimeFormat>();
-
-function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    wallClockFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    });
-  wallClockFormats.set(timeZone, format);
-  return format;
-}
-
-export function isValidTimeZone(timeZone: string): boolean {
-  try {
-    return timeZone !== '' && Boolean(getWallClockFormat(timeZone));
-  } catch {
-    return false;
-  }
-}
-
-export function toZonedWallClock(instant: Timestamp | Date, timeZone: string): WallClockString {
-  const parts = getWallClockFormat(timeZone).formatToParts(instant);
-  const {
-    year = '',
-    month,
-    day,
-    hour,
-    minute,
-  } = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
-  return `${year.padStart(4, '0')}-${month}-${day}T${hour}:${minute}`;
 }

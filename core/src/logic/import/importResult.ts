@@ -16,6 +16,7 @@ export type SkipReason =
   | 'longNotes'
   | 'projectText'
   | 'unclearDate'
+  | 'unclearPriority'
   | 'unknownRow'
   | 'unreadableFile'
   | 'untitledTask';

@@ -49,14 +49,14 @@ type UndoContext = {
   before: RecordMaps;
   current: RecordMaps;
   now: Timestamp;
-  /** While sync runs, a dirty record may already be on the server. */
-  isSyncing: boolean;
+  /** While sync is connected, a dirty record may already be on the server. */
+  isSyncConnected: boolean;
 };
 
 function undoRecord<Name extends CollectionName>(
   name: Name,
   importedRecord: RecordTypes[Name],
-  { before, current, now, isSyncing }: UndoContext,
+  { before, current, now, isSyncConnected }: UndoContext,
 ): RecordTypes[Name] | null {
   const previousRecord = before[name].get(importedRecord.id);
   const currentRecord = current[name].get(importedRecord.id);
@@ -65,7 +65,7 @@ function undoRecord<Name extends CollectionName>(
 
   // The account can hold a record with the same id. An import that never left this device must not
   // remove that record when the two merge later.
-  const isLocalOnly = currentRecord === importedRecord && !isSyncing;
+  const isLocalOnly = currentRecord === importedRecord && !isSyncConnected;
   if (isLocalOnly && previousRecord) return { ...previousRecord, dirty: true };
 
   const reverted = wasAdded

@@ -130,3 +130,10 @@ test('a list name over the limit is shortened and named', () => {
     skipped: [{ reason: 'longListName' }],
   });
 });
+
+test.each(['#VALUE!', '4'])('the priority "%s" goes into the notes and is named', (Priority) => {
+  expect(importRows({ Priority })).toMatchObject({
+    tasks: [{ priority: 'none', notes: `Priority: ${Priority}` }],
+    skipped: [{ reason: 'unclearPriority', name: `Alpha (${Priority})` }],
+  });
+});

@@ -47,6 +47,7 @@ export function* readTickTickRows(
   options: ImportOptions,
 ): Job<SourceFile> {
   const order = inferDateOrder(rows, ['startdate', 'duedate', 'createdtime', 'completedtime']);
+  const context = { ...options, order };
   const skipped: SkippedItem[] = [];
   const nodes = yield* mapItems(rows, (row): TaskNode | null => {
     const skippedRow = findSkipReason(row);
@@ -54,9 +55,11 @@ export function* readTickTickRows(
       skipped.push(skippedRow);
       return null;
     }
-    const { task, unreadableDate } = readTickTickTask(row, { ...options, order });
+    const { task, unreadableDate, unreadablePriority } = readTickTickTask(row, context);
     if (unreadableDate !== '')
       skipped.push({ reason: 'unclearDate', name: `${task.title} (${unreadableDate})` });
+    if (unreadablePriority !== '')
+      skipped.push({ reason: 'unclearPriority', name: `${task.title} (${unreadablePriority})` });
     return { task, id: row.getCell('taskid'), parentId: row.getCell('parentid') };
   });
 

@@ -2,15 +2,17 @@ import type { Priority } from '../../domain/task';
 import type { DayString, TimeString, WallClockString } from '../../domain/time';
 import { joinWallClock, shiftWallClock, splitWallClock } from '../days';
 import type { CsvRow } from './csvTable';
-import { isValidTimeZone, parseFileDate, toZonedWallClock, type DateOrder } from './fileDates';
+import { parseFileDate, type DateOrder } from './fileDates';
 import type { ImportOptions } from './importResult';
 import { parseRecurrenceRule } from './parseRecurrenceRule';
+import { readPriority } from './readPriority';
 import { createSourceTask, formatDetails, type SourceTask } from './sourceTask';
+import { isValidTimeZone, toZonedWallClock } from './timeZones';
 
 type TickTickContext = ImportOptions & { order: DateOrder };
 type LocalDate = { day: DayString; time: TimeString | null };
 
-const PRIORITY_BY_LEVEL: Record<number, Priority> = { 1: 'low', 3: 'high', 5: 'high' };
+const PRIORITY_BY_LEVEL: Record<number, Priority> = { 0: 'none', 1: 'low', 3: 'high', 5: 'high' };
 const CHECKLIST_LINE = /^\s*([▫▪])\uFE0F?(.*)/;
 const REMINDER_TRIGGER =
   /^(?:TRIGGER:)?(-)?P(?:(\d{1,3})D)?(?:T(?:(\d{1,4})H)?(?:(\d{1,6})M)?(?:\d+S)?)?$/;
@@ -67,7 +69,7 @@ function splitContent(content: string, now: Date): Pick<SourceTask, 'paragraphs'
 export function readTickTickTask(
   row: CsvRow,
   context: TickTickContext,
-): { task: SourceTask; unreadableDate: string } {
+): { task: SourceTask; unreadableDate: string; unreadablePriority: string } {
   const { getCell, getCode } = row;
   const readInstant = (column: string): number | undefined =>
     parseFileDate(getCell(column), context.order)?.instant;
@@ -82,6 +84,7 @@ export function readTickTickTask(
   const triggers = isDone ? [] : getCell('reminder').split(/[\s,;]+/);
   const repeat = due && parseRecurrenceRule(rule, due.day);
   const reminderAt = due && parseReminder(triggers[0] ?? '', start ?? due);
+  const { priority, unreadablePriority } = readPriority(row, PRIORITY_BY_LEVEL);
   const unreadableDueDate = due ? '' : getCell('duedate') || getCell('startdate');
   const unreadableCompletion = isDone && completedAt === undefined ? getCell('completedtime') : '';
 
@@ -96,6 +99,7 @@ export function readTickTickTask(
       start: formatLocalDate(start) === formatLocalDate(due) ? '' : formatLocalDate(start),
       repeat: repeat && !/COUNT|UNTIL/i.test(rule) ? '' : rule,
       reminder: triggers.slice(reminderAt ? 1 : 0).join(', '),
+      priority: unreadablePriority,
       tags: getCell('tags'),
       section: getCell('columnname').replace(/^Not Sectioned$/, ''),
     }),
@@ -104,10 +108,10 @@ export function readTickTickTask(
       dueTime: due?.time ?? null,
       repeat,
       reminderAt,
-      priority: PRIORITY_BY_LEVEL[Number(getCode('priority'))] ?? 'none',
+      priority,
       completedAt: isDone ? (completedAt ?? createdAt ?? context.now.getTime()) : null,
       ...(createdAt !== undefined && { createdAt }),
     },
   });
-  return { task, unreadableDate: unreadableDueDate || unreadableCompletion };
+  return { task, unreadableDate: unreadableDueDate || unreadableCompletion, unreadablePriority };
 }

@@ -132,3 +132,10 @@ test('a task keeps its id when a later export adds a row above it', () => {
     importRows('task,Alpha').tasks[0].id,
   );
 });
+
+test.each(['urgent', '9'])('the priority "%s" goes into the notes and is named', (priority) => {
+  expect(importText('Work.csv', `TYPE,CONTENT,PRIORITY\ntask,Alpha,${priority}`)).toMatchObject({
+    tasks: [{ priority: 'none', notes: `Priority: ${priority}` }],
+    skipped: [{ reason: 'unclearPriority', name: `Alpha (${priority})` }],
+  });
+});

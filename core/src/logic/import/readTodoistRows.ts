@@ -1,15 +1,17 @@
 import type { Priority } from '../../domain/task';
 import { joinWallClock, shiftWallClock, splitWallClock } from '../days';
 import type { CsvRow } from './csvTable';
-import { inferDateOrder, isAmbiguousDate, toZonedWallClock, type DateOrder } from './fileDates';
+import { inferDateOrder, isAmbiguousDate, type DateOrder } from './fileDates';
 import type { ImportOptions } from './importResult';
 import type { Job } from './job';
+import { readPriority } from './readPriority';
 import { createSourceTask, formatDetails, type SourceFile, type SourceTask } from './sourceTask';
+import { toZonedWallClock } from './timeZones';
 import { createTodoistDateParser, type TodoistDateParser } from './todoistDates';
 
 export const TODOIST_COLUMNS = ['type', 'content'];
 
-const PRIORITY_BY_LEVEL: Record<number, Priority> = { 1: 'high', 2: 'high', 3: 'low' };
+const PRIORITY_BY_LEVEL: Record<number, Priority> = { 1: 'high', 2: 'high', 3: 'low', 4: 'none' };
 
 type ProjectState = SourceFile & {
   listName: string;
@@ -25,10 +27,8 @@ function getProjectName(fileName: string): string {
   return fileName.replace(/^.*[\\/]|(?: ?\[\w+\])?(?: ?\(\d\d?\))?\.\w+$/g, '').trim();
 }
 
-function readTask(
-  { getCell, getCode }: CsvRow,
-  { listName, order, parseDate, skipped }: ProjectState,
-): SourceTask {
+function readTask(row: CsvRow, { listName, order, parseDate, skipped }: ProjectState): SourceTask {
+  const { getCell } = row;
   const title = getCell('content');
   const dateColumn = getCell('date') === '' ? 'deadline' : 'date';
   const scheduleText = getCell(dateColumn);
@@ -37,6 +37,9 @@ function readTask(
   if (isAmbiguousDate(scheduleText, order) || (!schedule && /^[\d\s./:-]+$/.test(scheduleText))) {
     skipped.push({ reason: 'unclearDate', name: `${title} (${scheduleText})` });
   }
+  const { priority, unreadablePriority } = readPriority(row, PRIORITY_BY_LEVEL);
+  if (unreadablePriority !== '')
+    skipped.push({ reason: 'unclearPriority', name: `${title} (${unreadablePriority})` });
   return createSourceTask({
     title,
     listName,
@@ -46,12 +49,10 @@ function readTask(
       date: schedule ? '' : getCell('date'),
       deadline: deadline?.dueDate ?? getCell('deadline'),
       duration: getCell('duration') && `${getCell('duration')} ${getCell('durationunit')}`,
+      priority: unreadablePriority,
       assignee: getCell('responsible').replace(/ \(\d+\)$/, ''),
     }),
-    fields: {
-      ...schedule,
-      priority: PRIORITY_BY_LEVEL[Number(getCode('priority'))] ?? 'none',
-    },
+    fields: { ...schedule, priority },
   });
 }
 

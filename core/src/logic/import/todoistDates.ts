@@ -2,7 +2,8 @@ import type { DayString } from '../../domain/time';
 import { splitWallClock } from '../days';
 import { parseSchedule } from '../quickAdd/parseSchedule';
 import type { ParsedSchedule } from '../quickAdd/resolveSchedule';
-import { isAmbiguousDate, parseFileDate, toZonedWallClock, type DateOrder } from './fileDates';
+import { isAmbiguousDate, parseFileDate, type DateOrder } from './fileDates';
+import { toZonedWallClock } from './timeZones';
 
 type TodoistDateContext = { today: DayString; timeZone: string; order: DateOrder };
 

@@ -82,19 +82,19 @@ function findOrdinalDay(ordinal: string, { today }: ParseContext): DayString | n
 function defineDayRule(
   confidence: number,
   source: string,
-  resolve: (groups: (string | undefined)[], context: ParseContext) => DayString | null,
+  resolveValue: (groups: (string | undefined)[], context: ParseContext) => DayString | null,
 ): PhraseRule {
   return defineRule(confidence, `(?:${source})${DAY_PERIOD_SUFFIX}`, (groups, context) => {
-    const day = resolve(groups, context);
+    const day = resolveValue(groups, context);
     return day === null ? null : { day, meridiem: toMeridiem(groups.at(-1)) };
   });
 }
 
 /** A date can follow its weekday. If the two disagree, the phrase has no value. */
-function defineDateRule(confidence: number, source: string, resolve = resolveDay): PhraseRule {
+function defineDateRule(confidence: number, source: string, resolveValue = resolveDay): PhraseRule {
   const pattern = `(?:(?:this |next )?(${WEEKDAY})(?: [,.])? )?(${source})`;
   return defineDayRule(confidence, pattern, ([weekday, date = ''], context) => {
-    const day = resolve(date, context);
+    const day = resolveValue(date, context);
     if (day === null || weekday === undefined) return day;
     return toLocalDate(day).getDay() === toWeekdayIndex(weekday) ? day : null;
   });

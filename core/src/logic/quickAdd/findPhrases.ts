@@ -95,7 +95,7 @@ export function findPhrases(tokens: readonly Token[], context: ParseContext): Ph
     const end = longest.end + (matchAt(SUFFIX, text, longest.end)?.[0].length ?? 0);
     phrases.push({
       field,
-      value: rule.resolve(match.slice(1), context),
+      value: rule.resolveValue(match.slice(1), context),
       confidence: rule.confidence,
       hasPrefix: match.index > offset || WEEKDAY_BEFORE_DATE.test(match[0]),
       startIndex: index,

@@ -35,7 +35,7 @@ export type PhraseRule = {
   confidence: number;
   pattern: RegExp;
   /** Returns null if the words have the right form but no valid value, as in "30 February". */
-  resolve: (groups: (string | undefined)[], context: ParseContext) => PhraseValue | null;
+  resolveValue: (groups: (string | undefined)[], context: ParseContext) => PhraseValue | null;
 };
 
 /** A sticky pattern over whole normalized tokens, which are separated by single spaces. */
@@ -46,7 +46,7 @@ export function compileTokenPattern(source: string): RegExp {
 export function defineRule(
   confidence: number,
   source: string,
-  resolve: PhraseRule['resolve'],
+  resolveValue: PhraseRule['resolveValue'],
 ): PhraseRule {
-  return { confidence, pattern: compileTokenPattern(source), resolve };
+  return { confidence, pattern: compileTokenPattern(source), resolveValue };
 }

@@ -81,10 +81,10 @@ function resolveWeekly([weekdaySet = '']: (string | undefined)[]): RepeatOptions
 function defineRepeatRule(
   confidence: number,
   source: string,
-  resolve: (groups: (string | undefined)[], context: ParseContext) => RepeatOptions | null,
+  resolveValue: (groups: (string | undefined)[], context: ParseContext) => RepeatOptions | null,
 ): PhraseRule {
   return defineRule(confidence, `(?:${source})${DAY_PERIOD_SUFFIX}`, (groups, context) => {
-    const repeat = resolve(groups.slice(0, -1), context);
+    const repeat = resolveValue(groups.slice(0, -1), context);
     return repeat && { repeat, meridiem: toMeridiem(groups.at(-1)) };
   });
 }

@@ -4,10 +4,11 @@ import { memoizeLatest } from '../memoize';
 import { getDateParser } from './dateParser';
 import type { ParseContext } from './phraseRule';
 
-const isDayFirstLocale = memoizeLatest((locale: string): boolean => {
-  const parts = new Intl.DateTimeFormat(locale).formatToParts(0).map((part) => part.type);
-  return parts.indexOf('day') < parts.indexOf('month');
-});
+/** Formats 22 November. It avoids `formatToParts`, which Hermes only approximates on iOS. */
+const isDayFirstLocale = memoizeLatest(
+  (locale: string): boolean =>
+    !/11\D+22/.test(new Date(2000, 10, 22, 12).toLocaleDateString(locale)),
+);
 
 /** Converts one date expression, such as "next fri", "3/4" or "in 2 weeks", with chrono-node. */
 export function resolveDay(expression: string, context: ParseContext): DayString | null {

@@ -1,7 +1,7 @@
 import type { Task } from '../../domain/task';
 import type { Timestamp, WallClockString } from '../../domain/time';
 import type { Reminder } from '../../ports/notificationServices';
-import { joinWallClock, toDayString, toTimeString } from '../days';
+import { toWallClock } from '../days';
 import { MAX_REMINDER_COUNT } from './notificationLimits';
 import { resolveWallClock } from './resolveWallClock';
 
@@ -41,7 +41,7 @@ export function isReminderDue(
 
 /** Compares wall-clock strings, because resolving thousands of them to instants is slow. */
 function listSoonestTasks(openTasks: readonly Task[], now: Timestamp): TaskWithReminder[] {
-  const currentWallClock = joinWallClock(toDayString(now), toTimeString(now));
+  const currentWallClock = toWallClock(now);
   return openTasks
     .filter((task): task is TaskWithReminder => (task.reminderAt ?? '') > currentWallClock)
     .sort(compareByReminderTime)

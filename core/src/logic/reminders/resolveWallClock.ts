@@ -1,5 +1,6 @@
+import { parseISO } from 'date-fns/parseISO';
 import type { Timestamp, WallClockString } from '../../domain/time';
-import { shiftWallClock, splitWallClock, toDayString, toLocalDate, toTimeString } from '../days';
+import { shiftWallClock, toWallClock } from '../days';
 
 /**
  * The instant of `wallClock` in the device's zone. A time that a clock change skips resolves to the
@@ -7,8 +8,8 @@ import { shiftWallClock, splitWallClock, toDayString, toLocalDate, toTimeString 
  */
 export function resolveWallClock(wallClock: WallClockString): Timestamp {
   for (let minuteOffset = 0; ; minuteOffset += 1) {
-    const { day, time } = splitWallClock(shiftWallClock(wallClock, minuteOffset));
-    const date = toLocalDate(day, time);
-    if (toDayString(date) === day && toTimeString(date) === time) return date.getTime();
+    const candidate = shiftWallClock(wallClock, minuteOffset);
+    const instant = parseISO(candidate).getTime();
+    if (toWallClock(instant) === candidate) return instant;
   }
 }

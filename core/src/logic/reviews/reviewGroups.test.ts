@@ -25,7 +25,8 @@ function buildDoneTask(wallClock) {
 
 test.each([
   [`${WEDNESDAY}T23:59`, 0],
-  [`${THURSDAY}T00:00`, 1],
+  [`${THURSDAY}T04:59`, 0],
+  [`${THURSDAY}T05:00`, 1],
   [`${FRIDAY}T00:30`, 1],
   [`${FRIDAY}T05:00`, 0],
 ])('a task completed at %s appears %i times in Thursday’s review', (wallClock, expectedCount) => {

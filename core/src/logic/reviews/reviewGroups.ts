@@ -1,15 +1,15 @@
 import type { Task } from '../../domain/task';
 import type { Timestamp } from '../../domain/time';
-import { getDayBounds, shiftDay, toLocalDate } from '../days';
+import { shiftDay, toLocalDate } from '../days';
 import { listDoneTasks } from '../tasks/views';
 import { EVENING_END_TIME, type ReviewPeriod } from './reviewPeriods';
 
 const MOVE_PROMPT_THRESHOLD = 4;
 
-/** `end` is exclusive. It extends past midnight to cover changes made during a late review. */
+/** A review's day runs from 05:00 to 05:00, so each instant is in one period. `end` is exclusive. */
 function getPeriodBounds(period: ReviewPeriod): { start: Timestamp; end: Timestamp } {
   return {
-    start: getDayBounds(period.periodStart).start,
+    start: toLocalDate(period.periodStart, EVENING_END_TIME).getTime(),
     end: toLocalDate(shiftDay(period.periodEnd, 1), EVENING_END_TIME).getTime(),
   };
 }

@@ -1,7 +1,7 @@
 import type { CollectionName, RecordTypes } from '../../domain/collections';
 import type { SyncTransaction } from '../../ports/syncRemote';
 import { mergeRemoteRecord } from '../records/mergeRecords';
-import { parseRecord } from './parseRecord';
+import { parseRecord } from '../records/parseRecord';
 
 export type PushResult<Item> = {
   /** The records as the server holds them after the commit. */

@@ -18,7 +18,7 @@ const commandSchema = v.pipe(
  * The task that a command asks for, or null if the command is malformed. The task takes the id of
  * the command, so applying it twice adds one task. An overlong title is kept whole in the notes.
  */
-export function parseShortcutCommand(json: string): TaskInput | null {
+export function parseShortcutCommand(json: string): (TaskInput & { id: string }) | null {
   const result = v.safeParse(commandSchema, json);
   if (!result.success) return null;
 

@@ -1,7 +1,18 @@
+import { setImmediate } from 'node:timers/promises';
 import { Linking } from 'react-native';
 import { expect, test, vi } from 'vitest';
-import { createLinks } from './links';
+import { createLinks, markLaunchUrlHandled } from './links';
 
+vi.mock('@react-native-async-storage/async-storage', () => {
+  const values = new Map();
+  return {
+    default: {
+      getItem: async (key) => values.get(key) ?? null,
+      setItem: async (key, value) => void values.set(key, value),
+      removeItem: async (key) => void values.delete(key),
+    },
+  };
+});
 vi.mock('react-native', () => ({
   Linking: { addEventListener: vi.fn(), getInitialURL: vi.fn(async () => null) },
 }));
@@ -25,4 +36,16 @@ test('a link that arrives before the app subscribes is delivered once', () => {
   unsubscribe();
   links.subscribe(listener);
   expect(listener).toHaveBeenCalledExactlyOnceWith('dayfern://inbox');
+});
+
+test('a handled launch link is skipped after the reload, and delivered at the next launch', async () => {
+  Linking.getInitialURL.mockResolvedValue('dayfern://week');
+  const [listenerAfterReload, listenerAfterLaunch] = [vi.fn(), vi.fn()];
+  await markLaunchUrlHandled();
+  for (const listener of [listenerAfterReload, listenerAfterLaunch]) {
+    createLinks().subscribe(listener);
+    await setImmediate();
+  }
+  expect(listenerAfterReload).not.toHaveBeenCalled();
+  expect(listenerAfterLaunch).toHaveBeenCalledExactlyOnceWith('dayfern://week');
 });

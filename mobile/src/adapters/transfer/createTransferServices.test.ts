@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { deleteTemporaryFiles } from '../temporaryFiles';
 import { createTransferServices } from './createTransferServices';
 
 const contentByUri = vi.hoisted(() => new Map());
@@ -12,7 +13,7 @@ vi.mock('expo-file-system', () => {
   class Entry {
     constructor(parent, name) {
       this.uri = name ? `${parent.uri}/${name}` : parent;
-      this.exists = contentByUri.has(this.uri);
+      this.exists = [...contentByUri.keys()].some((uri) => uri.startsWith(this.uri));
       this.size = contentByUri.get(this.uri)?.length ?? 0;
     }
     create() {
@@ -32,10 +33,12 @@ const services = createTransferServices();
 
 beforeEach(() => contentByUri.clear());
 
-function pickListFile() {
-  const uri = 'file:///cache/DocumentPicker/1234.txt';
-  contentByUri.set(uri, 'Alpha');
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'list.txt' }] });
+function pickListFile(copyName = '1234.txt') {
+  const uri = `file:///cache/DocumentPicker/${copyName}`;
+  getDocumentAsync.mockImplementation(async () => {
+    contentByUri.set(uri, 'Alpha');
+    return { canceled: false, assets: [{ uri, name: 'list.txt' }] };
+  });
   return services.pickFile();
 }
 
@@ -69,4 +72,18 @@ test('an export removes the file of the one before', async () => {
     'file:///cache/exports',
     'file:///cache/exports/second.json',
   ]);
+});
+
+test('picking a file removes the unread copy of the one before', async () => {
+  await pickListFile('first.txt');
+  await pickListFile('second.txt');
+  expect([...contentByUri.keys()]).toEqual(['file:///cache/DocumentPicker/second.txt']);
+});
+
+test('deleteTemporaryFiles removes exports, picked files and media, and no other file', async () => {
+  await services.shareJsonFile('backup.json', '{}');
+  await pickListFile();
+  contentByUri.set('file:///cache/ImagePicker/photo.jpg', '').set('file:///cache/font.ttf', '');
+  deleteTemporaryFiles();
+  expect([...contentByUri.keys()]).toEqual(['file:///cache/font.ttf']);
 });

@@ -1,4 +1,5 @@
-import { createCaptureRuntime, restartRuntime } from '@dayfern/test/support/captureRuntime';
+import { createCaptureRuntime } from '@dayfern/test/support/captureRuntime';
+import { restartRuntime } from '@dayfern/test/support/testRuntime';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { finishCaptureJob, listUnfinishedJobs } from '../../store/capture/captureJobs';
 import { enqueueSharedText } from '../../store/capture/sharedCaptures';

@@ -1,7 +1,7 @@
 import { parseAppLink } from '@dayfern/core/logic/system/appLinks';
 import type { Unsubscribe } from '@dayfern/core/ports/device';
 import type { Runtime } from '../../store/runtime';
-import { createSerialJob } from '../../store/system/createSerialJob';
+import { createDelayedCall, createSerialJob } from '../../store/scheduling';
 import { createLiveActivityReconciler } from '../../store/system/liveActivityReconciler';
 import { takeSharedItems } from '../../store/system/takeSharedItems';
 import { takeShortcutCommands } from '../../store/system/takeShortcutCommands';
@@ -17,7 +17,6 @@ const RECONCILE_DELAY_MS = 300;
 export function startSystemSurfaces(runtime: Runtime): Unsubscribe {
   const { services, records, clock } = runtime;
   const openUrls = new Set<string>();
-  let reconcileTimer: ReturnType<typeof setTimeout> | undefined;
 
   const updateWidget = createSerialJob('widget', createWidgetReconciler(runtime));
   const updateLiveActivity = createSerialJob('liveActivity', createLiveActivityReconciler(runtime));
@@ -34,13 +33,10 @@ export function startSystemSurfaces(runtime: Runtime): Unsubscribe {
     for (const runJob of [takeShare, takeCommands, updateWidget, updateLiveActivity]) runJob();
   }
 
-  function scheduleReconcile(): void {
-    reconcileTimer ??= setTimeout(() => {
-      reconcileTimer = undefined;
-      updateWidget();
-      updateLiveActivity();
-    }, RECONCILE_DELAY_MS);
-  }
+  const delayedReconcile = createDelayedCall(() => {
+    updateWidget();
+    updateLiveActivity();
+  }, RECONCILE_DELAY_MS);
 
   function handleUrl(url: string): void {
     const link = parseAppLink(url);
@@ -59,13 +55,13 @@ export function startSystemSurfaces(runtime: Runtime): Unsubscribe {
   const unsubscribeCallbacks = [
     services.links.subscribe(handleUrl),
     services.device.subscribeToResume(runAllJobs),
-    records.state.subscribe(scheduleReconcile),
-    clock.state.subscribe(scheduleReconcile),
+    records.state.subscribe(delayedReconcile.schedule),
+    clock.state.subscribe(delayedReconcile.schedule),
   ];
   runAllJobs();
 
   return () => {
-    clearTimeout(reconcileTimer);
+    delayedReconcile.cancel();
     unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -34,9 +34,11 @@ export async function requestCode(runtime: Runtime, email: string): Promise<Time
 }
 
 export async function hasLocalContent({ records }: Runtime): Promise<boolean> {
-  if (CONTENT_COLLECTION_NAMES.some((name) => records.state.getState()[name].size > 0)) return true;
   await records.loadHistory();
-  return records.state.getState().historyTasks.size > 0;
+  const state = records.state.getState();
+  return (
+    state.historyTasks.size > 0 || CONTENT_COLLECTION_NAMES.some((name) => state[name].size > 0)
+  );
 }
 
 /** Follows a successful `verifyCode` for `email`. Resolves with whether the device is now bound. */

@@ -5,7 +5,7 @@ import {
 } from '@dayfern/core/ports/accountCallables';
 import type { Runtime } from '../runtime';
 import { getSyncEngine } from '../sync/syncEngine';
-import { ACCOUNT_SESSION_KEY, replaceAccountSession } from './accountSession';
+import { ACCOUNT_SESSION_KEY, getAccountSession, replaceAccountSession } from './accountSession';
 import { hasErrorCode } from './hasErrorCode';
 import { callServer, getServerStateCache, invokeCallable } from './serverClient';
 
@@ -41,6 +41,9 @@ async function continueSignIn(runtime: Runtime, signIn: PendingSignIn): Promise<
       return { phase: 'signingOut', isAccountGone: true };
     });
   }
+
+  // The user can cancel while the credential loads.
+  if ((await getAccountSession(runtime).read()) !== signIn) return signIn;
 
   const engine = getSyncEngine(runtime);
   await (strategy === 'merge' ? engine.prepareMerge(uid) : engine.replaceFromAccount(uid));
@@ -79,6 +82,7 @@ export async function runSessionStep(
       return session;
     case 'erasing':
       await runtime.database.eraseAll([ACCOUNT_SESSION_KEY]);
+      runtime.services.deleteTemporaryFiles();
       return session.next;
     case 'deleting':
       await deleteServerAccount(runtime);

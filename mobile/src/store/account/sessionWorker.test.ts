@@ -109,6 +109,19 @@ test('a cancelled Replace keeps the tasks of the device', async () => {
   expect(await readOutcome(device)).toMatchObject({ session: GUEST, titles: ['Local'] });
 });
 
+test('a Replace that is cancelled while the credential loads keeps the tasks of the device', async () => {
+  const device = await createAccountDevice();
+  const server = await device.runtime.services.loadServer();
+  const { signIn: signInWithToken, signOut: discardCredential } = server.session;
+  async function getUser() {
+    void cancelSignIn(device.runtime);
+    return device.user;
+  }
+  server.session = { getUser, signIn: signInWithToken, signOut: discardCredential };
+  await signIn(device.runtime, TEST_EMAIL, 'replace');
+  expect(await readOutcome(device)).toMatchObject({ session: GUEST, titles: ['Local'] });
+});
+
 test('Replace keeps the tasks of the device if the account no longer has data', async () => {
   const device = await createAccountDevice();
   device.accountHasData = false;
@@ -124,6 +137,16 @@ test('a sign-in whose verification has expired returns to a guest with a notice'
     session: GUEST_WITH_NOTICE,
     titles: ['Local'],
   });
+});
+
+test.each([
+  ['sign-out', signOut],
+  ['deletion', deleteAccount],
+])('%s deletes the temporary files', async (_name, leaveAccount) => {
+  const { runtime } = await createBoundDevice();
+  const deleteTemporaryFiles = vi.spyOn(runtime.services, 'deleteTemporaryFiles');
+  await leaveAccount(runtime);
+  expect(deleteTemporaryFiles).toHaveBeenCalledOnce();
 });
 
 test('sign-out counts the records that could not be pushed', async () => {

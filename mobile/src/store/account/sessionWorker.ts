@@ -2,6 +2,7 @@ import { getAccountStatusCallable } from '@dayfern/core/ports/accountCallables';
 import type { Unsubscribe } from '@dayfern/core/ports/device';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { definePerRuntime, type Runtime } from '../runtime';
+import { createSerialRunner } from '../scheduling';
 import { getSyncEngine } from '../sync/syncEngine';
 import { getAccountSession, replaceAccountSession } from './accountSession';
 import { callServer } from './serverClient';
@@ -24,7 +25,7 @@ async function runPendingSteps(runtime: Runtime): Promise<void> {
 
 export const getSessionWorker = definePerRuntime((runtime): SessionWorker => {
   const state = createStore(() => ({ hasFailed: false }));
-  let latestRun = Promise.resolve(true);
+  const runSerially = createSerialRunner();
 
   async function runAndRecordResult(): Promise<boolean> {
     try {
@@ -38,13 +39,7 @@ export const getSessionWorker = definePerRuntime((runtime): SessionWorker => {
     }
   }
 
-  return {
-    state,
-    advanceSession() {
-      latestRun = latestRun.then(runAndRecordResult);
-      return latestRun;
-    },
-  };
+  return { state, advanceSession: () => runSerially(runAndRecordResult) };
 });
 
 /** Fetches what another device may have changed: the email, Plus, or that the account is deleted. */

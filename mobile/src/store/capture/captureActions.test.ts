@@ -3,8 +3,8 @@ import {
   addVoiceJob,
   createCandidate,
   createCaptureRuntime,
-  restartRuntime,
 } from '@dayfern/test/support/captureRuntime';
+import { restartRuntime } from '@dayfern/test/support/testRuntime';
 import { afterEach, expect, test, vi } from 'vitest';
 import { addTasks } from '../tasks/taskActions';
 import { editCandidate, enqueuePickedImage, finishSavedJob } from './captureActions';

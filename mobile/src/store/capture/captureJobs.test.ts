@@ -1,8 +1,5 @@
-import {
-  addVoiceJob,
-  createCaptureRuntime,
-  restartRuntime,
-} from '@dayfern/test/support/captureRuntime';
+import { addVoiceJob, createCaptureRuntime } from '@dayfern/test/support/captureRuntime';
+import { restartRuntime } from '@dayfern/test/support/testRuntime';
 import { afterEach, expect, test, vi } from 'vitest';
 import {
   finishCaptureJob,

@@ -1,11 +1,11 @@
 import type { CaptureJob } from '@dayfern/core/domain/captureJob';
 import { countRemainingUses } from '@dayfern/core/domain/planLimits';
 import { isWaitingForAccess, isWaitingForConnection } from '@dayfern/core/logic/capture/jobStatus';
-import { createSerialRunner } from '@dayfern/core/logic/serialRunner';
 import type { Unsubscribe } from '@dayfern/core/ports/device';
 import { getServerStateCache } from '../account/serverClient';
 import { getCompanionConsent } from '../companion/consent';
 import type { Runtime } from '../runtime';
+import { createBackoffRetry, createSerialJob } from '../scheduling';
 import {
   deleteOrphanedFiles,
   getCaptureJobs,
@@ -15,7 +15,6 @@ import {
 } from './captureJobs';
 import { processCaptureJob } from './processCaptureJob';
 
-const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
 
 /**
@@ -38,31 +37,18 @@ function listSendableJobIds(jobs: readonly CaptureJob[]): string[] {
 
 /** Sends queued jobs one at a time, oldest first, and retries while the server is unreachable. */
 export function startCaptureWorker(runtime: Runtime): Unsubscribe {
-  const runner = createSerialRunner();
+  const requestRun = createSerialJob('captureQueue', processQueuedJobs);
+  const retry = createBackoffRetry(requestRun, MAX_RETRY_DELAY_MS);
   let accessKey = getAccessKey(runtime);
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
-
-  function scheduleRetry(): void {
-    clearTimeout(retryTimer);
-    const isOffline = listUnfinishedJobs(runtime).some(isWaitingForConnection);
-    if (isOffline && !isStopped) retryTimer = setTimeout(requestRun, retryDelayMs);
-    retryDelayMs = isOffline ? Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS) : MIN_RETRY_DELAY_MS;
-  }
 
   async function processQueuedJobs(): Promise<void> {
     await recoverCaptureJobs(runtime);
     for (const { id } of listUnfinishedJobs(runtime)) {
       if (!isStopped) await processCaptureJob(runtime, id);
     }
-    scheduleRetry();
-  }
-
-  function requestRun(): void {
-    runner
-      .run(processQueuedJobs)
-      .catch((error: unknown) => console.warn('Failed to process capture jobs', error));
+    if (!isStopped && listUnfinishedJobs(runtime).some(isWaitingForConnection)) retry.schedule();
+    else retry.cancel();
   }
 
   function runIfJobBecameSendable(jobs: CaptureJob[], previousJobs: CaptureJob[]): void {
@@ -92,7 +78,7 @@ export function startCaptureWorker(runtime: Runtime): Unsubscribe {
 
   return () => {
     isStopped = true;
-    clearTimeout(retryTimer);
+    retry.cancel();
     unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
   };
 }

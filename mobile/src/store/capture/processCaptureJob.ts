@@ -2,7 +2,7 @@ import type { Candidate } from '@dayfern/core/domain/candidate';
 import type { CaptureJob } from '@dayfern/core/domain/captureJob';
 import { createCandidateDrafts } from '@dayfern/core/logic/capture/candidates';
 import { getJobFeature, getStatusAfterError } from '@dayfern/core/logic/capture/jobStatus';
-import { joinWallClock, toDayString, toTimeString } from '@dayfern/core/logic/days';
+import { toWallClock } from '@dayfern/core/logic/days';
 import { CallError } from '@dayfern/core/ports/callable';
 import {
   extractFromImageCallable,
@@ -49,8 +49,7 @@ async function requestCandidates(
   signal: AbortSignal,
 ): Promise<{ candidates: Candidate[] }> {
   const base64 = await readMedia(runtime, job);
-  const localDateTime = joinWallClock(toDayString(job.createdAt), toTimeString(job.createdAt));
-  const context = { requestId, localDateTime };
+  const context = { requestId, localDateTime: toWallClock(job.createdAt) };
   return job.kind === 'image'
     ? askCompanion(runtime, extractFromImageCallable, { context, jpegBase64: base64 }, signal)
     : askCompanion(runtime, transcribeVoiceCallable, { context, audioBase64: base64 }, signal);

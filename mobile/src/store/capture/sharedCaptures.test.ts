@@ -1,4 +1,5 @@
-import { createCaptureRuntime, restartRuntime } from '@dayfern/test/support/captureRuntime';
+import { createCaptureRuntime } from '@dayfern/test/support/captureRuntime';
+import { restartRuntime } from '@dayfern/test/support/testRuntime';
 import { afterEach, expect, test, vi } from 'vitest';
 import { finishCaptureJob, listUnfinishedJobs } from './captureJobs';
 import { enqueueSharedImage, enqueueSharedText } from './sharedCaptures';

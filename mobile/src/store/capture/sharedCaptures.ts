@@ -1,7 +1,7 @@
 import type { CaptureJobInput } from '@dayfern/core/domain/captureJob';
 import { createCandidateDrafts, parseSharedText } from '@dayfern/core/logic/capture/candidates';
-import { createSerialRunner } from '@dayfern/core/logic/serialRunner';
 import { definePerRuntime, type Runtime } from '../runtime';
+import { createSerialRunner } from '../scheduling';
 import { addCaptureJob, listUnfinishedJobs, recoverCaptureJobs } from './captureJobs';
 
 type PreparedShare = { input: CaptureJobInput; temporaryUri?: string };
@@ -14,7 +14,8 @@ function enqueueShare(
   shareId: string,
   prepareShare: () => Promise<PreparedShare>,
 ): Promise<void> {
-  return getShareRunner(runtime).run(async () => {
+  const runSerially = getShareRunner(runtime);
+  return runSerially(async () => {
     await recoverCaptureJobs(runtime);
     if (!listUnfinishedJobs(runtime).some((job) => job.shareId === shareId)) {
       const { input, temporaryUri } = await prepareShare();

@@ -1,8 +1,8 @@
-import { CallError } from '@dayfern/core/ports/callable';
 import {
   MAX_ABANDONED_REQUEST_COUNT,
   refundAbandonedRequestsCallable,
 } from '@dayfern/core/ports/companion';
+import { hasErrorCode } from '../account/hasErrorCode';
 import { callServer } from '../account/serverClient';
 import { definePerRuntime, type Runtime } from '../runtime';
 import { createPersistedValue } from '../storage/persistedValue';
@@ -21,8 +21,7 @@ export async function refundAbandonedRequests(runtime: Runtime): Promise<void> {
     await callServer(runtime, refundAbandonedRequestsCallable, { requestIds });
     await storedIds.update((ids) => ids.filter((id) => !requestIds.includes(id)));
   } catch (error) {
-    const isOffline = error instanceof CallError && error.code === 'offline';
-    if (!isOffline) console.warn('Failed to report abandoned requests', error);
+    if (!hasErrorCode(error, 'offline')) console.warn('Failed to report abandoned requests', error);
   }
 }
 

@@ -1,10 +1,7 @@
 import { CallError } from '@dayfern/core/ports/callable';
 import { transcribeVoiceCallable } from '@dayfern/core/ports/companion';
-import {
-  createCaptureRuntime,
-  PLUS_ACCOUNT,
-  restartRuntime,
-} from '@dayfern/test/support/captureRuntime';
+import { createCaptureRuntime, PLUS_ACCOUNT } from '@dayfern/test/support/captureRuntime';
+import { restartRuntime } from '@dayfern/test/support/testRuntime';
 import { parse } from 'valibot';
 import { expect, test, vi } from 'vitest';
 import { addMemoryItem } from '../memory/memoryItems';
@@ -83,4 +80,15 @@ test('a request lost offline is reported once, after a restart', async () => {
   await refundAbandonedRequests(restartedRuntime);
 
   expect(backend.handleRefund).toHaveBeenCalledOnce();
+});
+
+test.each([
+  ['arrives', async () => ({ candidates: [] })],
+  ['times out', () => Promise.reject(new CallError('timeout', 'Timed out'))],
+])('a reply that %s after an erase causes no refund call', async (_name, getReply) => {
+  const { runtime, backend } = await createCaptureRuntime();
+  backend.handleRequest.mockImplementation(() => runtime.database.eraseAll().then(getReply));
+  await Promise.allSettled([sendRecording(runtime, AbortSignal.abort())]);
+  await refundAbandonedRequests(runtime);
+  expect(backend.handleRefund).not.toHaveBeenCalled();
 });

@@ -1,7 +1,8 @@
 import { hasPlus } from '@dayfern/core/domain/account';
 import { joinWallClock } from '@dayfern/core/logic/days';
-import { CallError, type Callable } from '@dayfern/core/ports/callable';
+import { type Callable } from '@dayfern/core/ports/callable';
 import { MAX_SHARED_MEMORY_COUNT, type CompanionContext } from '@dayfern/core/ports/companion';
+import { hasErrorCode } from '../account/hasErrorCode';
 import { callServer, getServerStateCache } from '../account/serverClient';
 import { selectMemoryItems } from '../memory/memoryItems';
 import { selectSettings } from '../records/selectors';
@@ -45,16 +46,21 @@ export async function askCompanion<Request extends { context: CompanionContext }
   fields: Omit<Request, 'context'> & { context?: ContextOverrides },
   signal?: AbortSignal,
 ): Promise<Reply> {
+  const eraseSignal = runtime.database.getEraseSignal();
   await requireConsent(runtime);
-
   const context = { ...(await buildContext(runtime)), ...fields.context };
+
+  async function requestRefund(): Promise<void> {
+    // After a sign-out or a deletion, the refund call would create a new guest account.
+    if (!eraseSignal.aborted) await abandonRequest(runtime, context.requestId);
+  }
+
   try {
     const reply = await callServer(runtime, callable, { ...fields, context } as Request);
-    if (signal?.aborted) await abandonRequest(runtime, context.requestId);
+    if (signal?.aborted) await requestRefund();
     return reply;
   } catch (error) {
-    const isReplyLost = error instanceof CallError && ['timeout', 'offline'].includes(error.code);
-    if (isReplyLost) await abandonRequest(runtime, context.requestId);
+    if (hasErrorCode(error, 'timeout') || hasErrorCode(error, 'offline')) await requestRefund();
     throw error;
   }
 }

@@ -19,6 +19,7 @@ async function planAndLogNudges(runtime: Runtime): Promise<Nudge[]> {
   const [{ account }, log] = await Promise.all([
     getServerStateCache(runtime).read(),
     getNudgeLog(runtime).read(),
+    runtime.records.loadReviews(),
   ]);
   const now = runtime.services.device.getNow();
   const records = runtime.records.state.getState();

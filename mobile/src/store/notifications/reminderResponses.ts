@@ -2,6 +2,7 @@ import { MINUTE_MS, type Timestamp } from '@dayfern/core/domain/time';
 import type { Snooze } from '@dayfern/core/logic/reminders/planReminders';
 import type { NotificationResponse, Reminder } from '@dayfern/core/ports/notificationServices';
 import { definePerRuntime, type Runtime } from '../runtime';
+import { createSerialJob } from '../scheduling';
 import { createPersistedValue } from '../storage/persistedValue';
 
 const SNOOZE_DURATION_MS = 10 * MINUTE_MS;
@@ -37,20 +38,12 @@ export function deduplicateResponses(
   runtime: Runtime,
   handleResponse: (response: NotificationResponse) => Promise<void>,
 ): (response: NotificationResponse) => void {
-  let queue = Promise.resolve();
-
-  async function handleIfNew(response: NotificationResponse): Promise<void> {
+  return createSerialJob('notificationResponse', async (response: NotificationResponse) => {
     const handledKeys = getHandledResponseKeys(runtime);
     const key = `${response.notification.id}/${response.notification.fireAt}/${response.action}`;
     if ((await handledKeys.read()).includes(key)) return;
 
     await handleResponse(response);
     await handledKeys.update((keys) => [...keys, key].slice(-MAX_HANDLED_RESPONSE_COUNT));
-  }
-
-  return (response) => {
-    queue = queue
-      .then(() => handleIfNew(response))
-      .catch((error: unknown) => console.warn('Failed to handle a notification response', error));
-  };
+  });
 }

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@dayfern/core/ports/device';
 import type { Runtime } from '../runtime';
+import { createDelayedCall, createSerialJob } from '../scheduling';
 import { createNudgeReconciler } from './nudgeReconciler';
 import { getNotificationStatus, refreshPermission } from './permission';
 import { createReminderReconciler } from './reminderReconciler';
@@ -12,39 +13,26 @@ const RECONCILE_DELAY_MS = 250;
 export function startReconciler(runtime: Runtime): Unsubscribe {
   const reconcileReminders = createReminderReconciler(runtime);
   const reconcileNudges = createNudgeReconciler(runtime);
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let lastPass = Promise.resolve();
-
-  async function runPass(): Promise<void> {
+  const enqueuePass = createSerialJob('notifications', async () => {
     const isPermissionGranted = (await refreshPermission(runtime)) === 'granted';
     await reconcileReminders(isPermissionGranted);
     await reconcileNudges(isPermissionGranted);
-  }
-
-  function enqueuePass(): void {
-    timer = undefined;
-    lastPass = lastPass
-      .then(runPass)
-      .catch((error: unknown) => console.warn('Failed to reconcile notifications', error));
-  }
-
-  function requestPass(): void {
-    timer ??= setTimeout(enqueuePass, RECONCILE_DELAY_MS);
-  }
+  });
+  const delayedPass = createDelayedCall(enqueuePass, RECONCILE_DELAY_MS);
 
   const unsubscribeCallbacks = [
-    runtime.records.state.subscribe(requestPass),
+    runtime.records.state.subscribe(delayedPass.schedule),
     // The clock updates on resume and each minute, which covers a change of zone and retries.
-    runtime.clock.state.subscribe(requestPass),
-    getSnoozes(runtime).state.subscribe(requestPass),
+    runtime.clock.state.subscribe(delayedPass.schedule),
+    getSnoozes(runtime).state.subscribe(delayedPass.schedule),
     getNotificationStatus(runtime).subscribe((status, previousStatus) => {
-      if (status.permission !== previousStatus.permission) requestPass();
+      if (status.permission !== previousStatus.permission) delayedPass.schedule();
     }),
   ];
   enqueuePass();
 
   return () => {
-    clearTimeout(timer);
+    delayedPass.cancel();
     unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
   };
 }

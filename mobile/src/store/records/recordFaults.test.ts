@@ -1,6 +1,10 @@
 import { DAY_MS } from '@dayfern/core/domain/time';
 import { createTasks, readAllTasks } from '@dayfern/test/support/syncedDevice';
-import { createTestRuntime, TEST_NOW } from '@dayfern/test/support/testRuntime';
+import {
+  createStartUpRuntime,
+  createTestRuntime,
+  TEST_NOW,
+} from '@dayfern/test/support/testRuntime';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { completeTask, findTask } from '../tasks/taskActions';
 
@@ -65,7 +69,7 @@ describe('after a failed read at start-up', () => {
   async function startWithFailedRead() {
     const storage = await storeTasks();
     const multiGet = vi.spyOn(storage, 'multiGet').mockRejectedValue(new Error('I/O error'));
-    const { records } = await createTestRuntime({ storage });
+    const { records } = await createStartUpRuntime({ storage });
     multiGet.mockRestore();
     return records;
   }

@@ -10,6 +10,7 @@ import { memoizeAsync } from '@dayfern/core/logic/memoize';
 import type { Task } from '@dayfern/core/domain/task';
 import {
   ACTIVE_LAYOUTS,
+  getBucketIndex,
   getBucketKey,
   HISTORY_LAYOUT,
   isArchivable,
@@ -21,17 +22,23 @@ import { NewerFormatError, type LocalDatabase } from '../storage/localDatabase';
 import { createBucketTable, type BucketTable } from './bucketTable';
 import { createRecordManifest, MANIFEST_KEY } from './recordManifest';
 import { INITIAL_RECORD_STATE, updateRecordMap, type RecordState } from './recordState';
-import { createTaskArchive, listHistoryBuckets } from './taskArchive';
+import { createTaskArchive, listInactiveSuccessorIds } from './taskArchive';
 
 /** Keeps the records in memory and in storage the same. */
 export interface RecordRepository {
   state: StoreApi<RecordState>;
-  /** Reads the active records. A failure is reported through `loadStatus`; call again to retry. */
+  /** Reads what the planner needs. A failure is reported through `loadStatus`; call again to retry. */
   load(): Promise<void>;
-  /** Reads the archived tasks into `historyTasks`. */
+  /** Reviews accumulate, so start-up does not wait for them. A failure also sets `loadStatus`. */
+  loadReviews(): Promise<void>;
+  /** Reads all that `load` omits: the reviews, and the archived tasks into `historyTasks`. */
   loadHistory(): Promise<void>;
-  /** Reads only the history buckets that may hold a dirty task. */
+  /** Reads the reviews, and only the history buckets that may hold a dirty task. */
   loadUnsyncedHistory(): Promise<void>;
+  /** Reads only the history buckets that would hold `taskIds`. */
+  loadArchivedTasks(taskIds: readonly string[]): Promise<void>;
+  /** Reads the archived successor of each reopened occurrence of a repeat. */
+  loadArchivedSuccessors(): Promise<void>;
   /** The one way in for every change: updates memory at once and queues the write. */
   commit(batch: RecordBatch): void;
   /** Moves old completed tasks and tombstones out of the buckets that start-up reads. */
@@ -43,6 +50,8 @@ export interface RecordRepository {
 }
 
 type ActiveTables = { [Name in CollectionName]: BucketTable<RecordTypes[Name]> };
+
+const START_UP_COLLECTION_NAMES = COLLECTION_NAMES.filter((name) => name !== 'reviews');
 
 function listRecordKeys(): string[] {
   const bucketKeys = [...Object.values(ACTIVE_LAYOUTS), HISTORY_LAYOUT].flatMap((layout) =>
@@ -78,11 +87,43 @@ export function createRecordRepository(database: LocalDatabase, device: Device):
     state.setState({ [name]: updateRecordMap(maps[name], table.loadBuckets(buckets)) });
   }
 
+  function reportLoadFailure(error: unknown): void {
+    console.warn('Failed to load the records', error);
+    state.setState({
+      loadStatus: error instanceof NewerFormatError ? 'newerFormat' : 'readFailed',
+    });
+  }
+
+  const loadReviews = memoizeAsync(async () => {
+    try {
+      await loadCollection('reviews', tables.reviews);
+      state.setState({ areReviewsLoaded: true });
+    } catch (error) {
+      reportLoadFailure(error);
+      throw error;
+    }
+  });
+
   async function loadHistoryBuckets(bucketIndexes: readonly number[]): Promise<void> {
-    assertLoaded();
     const buckets = await historyTable.readBuckets(bucketIndexes);
     if (buckets.length === 0) return;
     state.setState(archive.loadHistoryBuckets(state.getState(), buckets, device.getNow()));
+  }
+
+  async function loadReviewsAndHistory(bucketIndexes: readonly number[]): Promise<void> {
+    assertLoaded();
+    await loadHistoryBuckets(bucketIndexes);
+    await loadReviews();
+  }
+
+  function loadArchivedTasks(taskIds: readonly string[]): Promise<void> {
+    return loadHistoryBuckets([
+      ...new Set(taskIds.map((id) => getBucketIndex(HISTORY_LAYOUT, id))),
+    ]);
+  }
+
+  function loadArchivedSuccessors(): Promise<void> {
+    return loadArchivedTasks(listInactiveSuccessorIds(state.getState().tasks));
   }
 
   function assertLoaded(): void {
@@ -100,7 +141,7 @@ export function createRecordRepository(database: LocalDatabase, device: Device):
     return updateRecordMap(maps[name], records);
   }
 
-  function commit(batch: RecordBatch): void {
+  function commitRecords(batch: RecordBatch): void {
     if (COLLECTION_NAMES.every((name) => getBatchRecords(batch, name).length === 0)) return;
     assertLoaded();
     state.setState({
@@ -127,30 +168,33 @@ export function createRecordRepository(database: LocalDatabase, device: Device):
 
   return {
     state,
-    commit,
+    commit: commitRecords,
     getRepairCount: manifest.getRepairCount,
+    loadReviews,
+    loadArchivedTasks,
+    loadArchivedSuccessors,
     async load() {
       try {
-        await Promise.all(COLLECTION_NAMES.map((name) => loadCollection(name, tables[name])));
+        await Promise.all(
+          START_UP_COLLECTION_NAMES.map((name) => loadCollection(name, tables[name])),
+        );
+        await loadArchivedSuccessors();
         state.setState({ loadStatus: 'ready' });
       } catch (error) {
-        console.warn('Failed to load the records', error);
-        state.setState({
-          loadStatus: error instanceof NewerFormatError ? 'newerFormat' : 'readFailed',
-        });
+        reportLoadFailure(error);
       }
     },
     loadHistory: memoizeAsync(async () => {
-      await loadHistoryBuckets(listBucketIndexes(HISTORY_LAYOUT));
+      await loadReviewsAndHistory(listBucketIndexes(HISTORY_LAYOUT));
       state.setState({ isHistoryLoaded: true });
     }),
     loadUnsyncedHistory: () =>
-      loadHistoryBuckets(
+      loadReviewsAndHistory(
         listBucketIndexes(HISTORY_LAYOUT).filter((index) => !manifest.isBucketSynced(index)),
       ),
     async archiveTasks() {
-      await loadHistoryBuckets(listHistoryBuckets(listArchivableTasks()));
-      commit({ tasks: listArchivableTasks() });
+      await loadArchivedTasks(listArchivableTasks().map((task) => task.id));
+      commitRecords({ tasks: listArchivableTasks() });
     },
     async erase() {
       database.removeValues(listRecordKeys());

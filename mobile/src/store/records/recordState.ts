@@ -8,6 +8,8 @@ export type RecordState = RecordMaps & {
   /** Archived tasks, disjoint from `tasks`. Complete only when `isHistoryLoaded`. */
   historyTasks: ReadonlyMap<string, Task>;
   isHistoryLoaded: boolean;
+  /** `reviews` is empty until then. */
+  areReviewsLoaded: boolean;
 };
 
 export const INITIAL_RECORD_STATE: RecordState = {
@@ -19,6 +21,7 @@ export const INITIAL_RECORD_STATE: RecordState = {
   settings: new Map(),
   historyTasks: new Map(),
   isHistoryLoaded: false,
+  areReviewsLoaded: false,
 };
 
 /** Returns `map` itself when nothing changes, so that memoized selectors keep their results. */

@@ -46,7 +46,7 @@ export function findRecord<Name extends CollectionName>(
 export function createRecordStore(database: LocalDatabase, device: Device): RecordStore {
   const repository = createRecordRepository(database, device);
 
-  function save(batch: RecordBatch, now = device.getNow()): Undo {
+  function saveRecords(batch: RecordBatch, now = device.getNow()): Undo {
     const stateBefore = repository.state.getState();
     const saved = buildRecordBatch((name) =>
       getBatchRecords(batch, name)
@@ -63,9 +63,9 @@ export function createRecordStore(database: LocalDatabase, device: Device): Reco
           return before && current ? [revertRecord(before, after, current)] : [];
         }),
       );
-      save(reverted);
+      saveRecords(reverted);
     };
   }
 
-  return { ...repository, save };
+  return { ...repository, save: saveRecords };
 }

@@ -5,6 +5,7 @@ import { purgeDeletedTasks } from './purgeDeletedTasks';
 
 async function runMaintenance(runtime: Runtime): Promise<void> {
   try {
+    await runtime.records.loadReviews();
     await purgeDeletedTasks(runtime);
     await runtime.records.archiveTasks();
   } catch (error) {
@@ -12,7 +13,7 @@ async function runMaintenance(runtime: Runtime): Promise<void> {
   }
 }
 
-/** Purges and archives now, on each new day, and when sync reports a new server time. */
+/** Loads the reviews, then purges and archives: now, on each new day, and at each new server time. */
 export function startMaintenance(runtime: Runtime): Unsubscribe {
   void runMaintenance(runtime);
   const unsubscribeFromClock = runtime.clock.state.subscribe(({ today }, previous) => {

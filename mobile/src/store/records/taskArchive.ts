@@ -1,6 +1,7 @@
 import type { Task } from '@dayfern/core/domain/task';
 import type { Timestamp } from '@dayfern/core/domain/time';
 import { mergeRecords } from '@dayfern/core/logic/records/mergeRecords';
+import { getSuccessorId } from '@dayfern/core/logic/repeats/series';
 import {
   getBucketIndex,
   HISTORY_LAYOUT,
@@ -19,8 +20,19 @@ interface TaskArchive {
   loadHistoryBuckets(maps: TaskMaps, buckets: StoredBucket<Task>[], now: Timestamp): TaskMaps;
 }
 
-export function listHistoryBuckets(tasks: readonly Task[]): number[] {
+function listHistoryBuckets(tasks: readonly Task[]): number[] {
   return [...new Set(tasks.map((task) => getBucketIndex(HISTORY_LAYOUT, task.id)))];
+}
+
+/**
+ * The ids of successors that are not active although their occurrence is, because it was reopened.
+ * Completing that occurrence must find them, or it would create them again.
+ */
+export function listInactiveSuccessorIds(activeTasks: TaskMaps['tasks']): string[] {
+  return [...activeTasks.values()]
+    .filter((task) => task.repeat !== null && task.stamps.done !== undefined)
+    .map(getSuccessorId)
+    .filter((id) => !activeTasks.has(id));
 }
 
 function partitionTasks(tasks: Task[], predicate: (task: Task) => boolean): [Task[], Task[]] {

@@ -36,5 +36,6 @@ export function selectOfferedPeriod(
   state: RecordState,
   periods: readonly ReviewPeriod[],
 ): ReviewPeriod | undefined {
+  if (!state.areReviewsLoaded) return undefined;
   return periods.find((period) => !selectReview(state, period) && hasTasksToReview(state, period));
 }

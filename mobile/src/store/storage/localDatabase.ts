@@ -37,6 +37,8 @@ export interface LocalDatabase {
   flush(): Promise<void>;
   /** Removes every value except `keptKeys`, and resets the records and every PersistedValue. */
   eraseAll(keptKeys?: readonly string[]): Promise<void>;
+  /** Aborts at the next `eraseAll`. Work that started before an erase must leave nothing after it. */
+  getEraseSignal(): AbortSignal;
   /** `listener` runs during `eraseAll`, to drop what its owner holds in memory or in files. */
   subscribeToErase(listener: (keptKeys: readonly string[]) => unknown): Unsubscribe;
 }
@@ -55,7 +57,7 @@ export function createLocalDatabase(keyValueStorage: KeyValueStorage): LocalData
   const queue = createWriteQueue(storage, (hasFailedWrite) => health.setState({ hasFailedWrite }));
   const writtenKeys = new Set<string>();
   const eraseListeners = new Set<(keptKeys: readonly string[]) => unknown>();
-  let eraseCount = 0;
+  let eraseController = new AbortController();
 
   function writeText(key: string, getText: () => string, order: WriteOrder): void {
     writtenKeys.add(key);
@@ -63,10 +65,10 @@ export function createLocalDatabase(keyValueStorage: KeyValueStorage): LocalData
   }
 
   async function readTexts(keys: readonly string[]): Promise<(string | null | undefined)[]> {
-    const eraseCountBefore = eraseCount;
+    const eraseSignal = eraseController.signal;
     const queuedTexts = keys.map(queue.getQueuedText);
     const storedTexts = await storage.readTexts(keys);
-    if (eraseCount !== eraseCountBefore) return readTexts(keys);
+    if (eraseSignal.aborted) return readTexts(keys);
     return queuedTexts.map((text, index) => (text === undefined ? storedTexts[index] : text));
   }
 
@@ -116,7 +118,8 @@ export function createLocalDatabase(keyValueStorage: KeyValueStorage): LocalData
       const keys = new Set([...(await storage.listKeys()), ...writtenKeys]);
       for (const key of keptKeys) keys.delete(key);
 
-      eraseCount += 1;
+      eraseController.abort();
+      eraseController = new AbortController();
       // With storage full, a waiting write would block the removal that frees the space.
       queue.cancelWrites(keys);
       queue.enqueueRemoval([...keys]);
@@ -124,6 +127,7 @@ export function createLocalDatabase(keyValueStorage: KeyValueStorage): LocalData
       await Promise.all([...eraseListeners].map((listener) => listener(keptKeys)));
       await queue.flush();
     },
+    getEraseSignal: () => eraseController.signal,
     subscribeToErase(listener) {
       eraseListeners.add(listener);
       return () => eraseListeners.delete(listener);

@@ -26,7 +26,7 @@ export function createPersistedValue<Value>(
     if (!state.getState().isLoaded) state.setState({ value, isLoaded: true });
   });
 
-  async function update(getNextValue: (value: Value) => Value): Promise<void> {
+  async function updateValue(getNextValue: (value: Value) => Value): Promise<void> {
     if (!state.getState().isLoaded) await loadValue();
     const value = getNextValue(state.getState().value);
     if (value === state.getState().value) return;
@@ -45,7 +45,7 @@ export function createPersistedValue<Value>(
       await loadValue();
       return state.getState().value;
     },
-    update,
-    reset: () => update(() => initialValue),
+    update: updateValue,
+    reset: () => updateValue(() => initialValue),
   };
 }

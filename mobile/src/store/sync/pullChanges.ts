@@ -1,5 +1,5 @@
 import type { CollectionName, RecordTypes } from '@dayfern/core/domain/collections';
-import { parseRecord } from '@dayfern/core/logic/sync/parseRecord';
+import { parseRecord } from '@dayfern/core/logic/records/parseRecord';
 import { createRemoteRecordBuffer } from './remoteRecordBuffer';
 import { getCursor, loadRemote, type SyncContext } from './syncContext';
 
@@ -54,5 +54,6 @@ export async function pullChanges(
     await downloadRecords(context, name, { afterSeq, lastSeq }, buffer.addRecords);
   } finally {
     await buffer.commitRecords();
+    if (name === 'tasks') await context.runtime.records.loadArchivedSuccessors();
   }
 }

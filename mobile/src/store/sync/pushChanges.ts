@@ -1,6 +1,6 @@
 import type { CollectionName, RecordTypes } from '@dayfern/core/domain/collections';
 import type { SyncedRecord } from '@dayfern/core/domain/syncedRecord';
-import { parseRecord } from '@dayfern/core/logic/sync/parseRecord';
+import { parseRecord } from '@dayfern/core/logic/records/parseRecord';
 import { pushRecords } from '@dayfern/core/logic/sync/pushRecords';
 import { isSyncError, SyncError } from '@dayfern/core/ports/syncRemote';
 import { createRemoteRecordBuffer } from './remoteRecordBuffer';

@@ -1,6 +1,6 @@
 import type { CollectionName, RecordTypes } from '@dayfern/core/domain/collections';
 import { mergeRemoteRecord } from '@dayfern/core/logic/records/mergeRecords';
-import { parseRecord } from '@dayfern/core/logic/sync/parseRecord';
+import { parseRecord } from '@dayfern/core/logic/records/parseRecord';
 import isEqual from 'fast-deep-equal';
 import { findRecord } from '../records/recordStore';
 import { getCheckpoint, getCursor, updateCheckpoint, type SyncContext } from './syncContext';

@@ -31,7 +31,7 @@ function createSyncEngine(runtime: Runtime): SyncEngine {
   let currentContext: SyncContext | undefined;
   let session: SyncSession | undefined;
 
-  function stop(): void {
+  function stopEngine(): void {
     session?.stop();
     session = undefined;
     currentContext = undefined;
@@ -39,7 +39,7 @@ function createSyncEngine(runtime: Runtime): SyncEngine {
   }
 
   function openContext(uid: string): SyncContext {
-    stop();
+    stopEngine();
     const context: SyncContext = {
       runtime,
       uid,
@@ -54,11 +54,11 @@ function createSyncEngine(runtime: Runtime): SyncEngine {
     return context;
   }
 
-  runtime.database.subscribeToErase(stop);
+  runtime.database.subscribeToErase(stopEngine);
 
   return {
     state,
-    stop,
+    stop: stopEngine,
     start(uid) {
       if (session && currentContext?.uid === uid) return;
       session = startSyncSession(openContext(uid));
@@ -75,7 +75,7 @@ function createSyncEngine(runtime: Runtime): SyncEngine {
       return replaceRecordsFromAccount(context).finally(() => context.setState(INITIAL_SYNC_STATE));
     },
     async forgetAccount() {
-      stop();
+      stopEngine();
       await getSyncCheckpoint(runtime).reset();
       await runtime.database.flush();
     },

@@ -7,6 +7,7 @@ import {
   type SyncCounter,
   type SyncError,
 } from '@dayfern/core/ports/syncRemote';
+import { createBackoffRetry } from '../scheduling';
 import { listAllDirtyRecords } from './dirtyRecords';
 import { exchangeChanges } from './exchangeChanges';
 import { verifyRecordOwner } from './recordOwner';
@@ -18,7 +19,6 @@ export interface SyncSession {
   stop(): void;
 }
 
-const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /** Syncs after each local change, counter change and resume, one attempt at a time. */
@@ -32,15 +32,12 @@ export function startSyncSession(context: SyncContext): SyncSession {
   let runningAttempts: Promise<void> | undefined;
   let isSyncRequested = false;
   let isStopped = false;
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  const retry = createBackoffRetry(requestSync, MAX_RETRY_DELAY_MS);
 
   function handleFailure(error: unknown): void {
     if (isStopped) return;
     if (!isSyncError(error, 'offline')) console.warn('Sync failed', error);
-    clearTimeout(retryTimer);
-    retryTimer = setTimeout(requestSync, retryDelayMs);
-    retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+    retry.schedule();
     context.setState({
       status: isSyncError(error, 'refused') ? 'refused' : 'offline',
       progress: null,
@@ -59,8 +56,7 @@ export function startSyncSession(context: SyncContext): SyncSession {
   }
 
   async function reportSynced({ sequences, pushedAt }: SyncCounter): Promise<void> {
-    clearTimeout(retryTimer);
-    retryDelayMs = MIN_RETRY_DELAY_MS;
+    retry.cancel();
     const lastSyncedAt = services.device.getNow();
     const isCurrent = COLLECTION_NAMES.every(
       (name) => sequences[name] === getCursor(context, name),
@@ -118,7 +114,7 @@ export function startSyncSession(context: SyncContext): SyncSession {
     syncNow,
     stop() {
       isStopped = true;
-      clearTimeout(retryTimer);
+      retry.cancel();
       unsubscribeFromRecords();
       unsubscribeFromResume();
       unsubscribeFromCounter?.();

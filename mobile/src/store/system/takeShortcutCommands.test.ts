@@ -1,7 +1,9 @@
-import { createTestRuntime } from '@dayfern/test/support/testRuntime';
+import { DAY_MS } from '@dayfern/core/domain/time';
+import { createTestRuntime, restartRuntime } from '@dayfern/test/support/testRuntime';
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { selectAllTasks } from '../records/selectors';
+import { completeTask } from '../tasks/taskActions';
 import { takeShortcutCommands } from './takeShortcutCommands';
 
 const COMMAND_JSON = JSON.stringify({ id: randomUUID(), title: 'Email report' });
@@ -34,6 +36,18 @@ test('a kill between reading a command and removing it adds one task', async () 
   const restarted = await createTestRuntime(runtime.services);
   expect(await takeShortcutCommands(restarted)).toMatchObject({ addedCount: 0 });
   expect(listTitles(restarted)).toEqual(['Email report']);
+});
+
+test('a command that is read again does not reopen its archived task', async () => {
+  const runtime = await createRuntimeWithCommands(COMMAND_JSON);
+  vi.spyOn(runtime.services.shortcutQueue, 'removeCommand').mockReturnValueOnce(undefined);
+  await takeShortcutCommands(runtime);
+  completeTask(runtime, JSON.parse(COMMAND_JSON).id);
+  runtime.services.device.now += 20 * DAY_MS;
+  await runtime.records.archiveTasks();
+
+  const restarted = await restartRuntime(runtime);
+  expect(await takeShortcutCommands(restarted)).toMatchObject({ addedCount: 0 });
 });
 
 test('a command stays queued while its task cannot be stored', async () => {

@@ -11,6 +11,7 @@ export async function takeShortcutCommands(runtime: Runtime): Promise<CommandCou
   if (commands.length === 0) return { addedCount: 0, malformedCount: 0 };
 
   const inputs = commands.flatMap(({ json }) => parseShortcutCommand(json) ?? []);
+  await runtime.records.loadArchivedTasks(inputs.map((input) => input.id));
   const addedTasks = addTasks(runtime, inputs);
   await runtime.database.flush();
 

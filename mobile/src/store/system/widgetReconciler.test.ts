@@ -1,5 +1,5 @@
-import { HOUR_MS } from '@dayfern/core/domain/time';
-import { createTestRuntime, TEST_NOW } from '@dayfern/test/support/testRuntime';
+import { DAY_MS, HOUR_MS } from '@dayfern/core/domain/time';
+import { createTestRuntime, restartRuntime, TEST_NOW } from '@dayfern/test/support/testRuntime';
 import { expect, test, vi } from 'vitest';
 import { addTasks, findTask, reopenTask } from '../tasks/taskActions';
 import { createWidgetReconciler } from './widgetReconciler';
@@ -41,6 +41,19 @@ test('a press that is read again after a kill does not complete a reopened task'
   reopenTask(restarted, 'a');
   await createWidgetReconciler(restarted)();
   expect(findTask(restarted, 'a').status).toBe('open');
+});
+
+test('a press that is read again leaves its archived task unchanged', async () => {
+  const { runtime, widget, reconcileWidget } = await createFixture(['a']);
+  widget.replaceTimeline.mockReturnValueOnce(undefined);
+  await reconcileWidget();
+  runtime.services.device.now += 20 * DAY_MS;
+  await runtime.records.archiveTasks();
+
+  const restarted = await restartRuntime(runtime);
+  await createWidgetReconciler(restarted)();
+  await restarted.records.loadHistory();
+  expect(findTask(restarted, 'a')).toEqual(findTask(runtime, 'a'));
 });
 
 test('a press made during the write is not lost', async () => {

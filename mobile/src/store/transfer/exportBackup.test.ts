@@ -12,7 +12,7 @@ import {
 import { createTestRuntime } from '@dayfern/test/support/testRuntime';
 import { exportToFile, importFile, listTaskTitles } from '@dayfern/test/support/transferRuntime';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { selectSettings } from '../records/selectors';
 import {
   addTasks,
@@ -162,4 +162,10 @@ test("a guest's Undo deletes nothing from the account that it later joins", asyn
   await waitUntilIdle();
   expect(listTaskTitles(deviceA.runtime)).toEqual(['Buy milk']);
   expect(listTaskTitles(guest.runtime)).toEqual(['Buy milk']);
+});
+
+test('an export that is overtaken by an erase shares no file', async () => {
+  const runtime = await createTestRuntime();
+  vi.spyOn(runtime.records, 'loadHistory').mockImplementation(() => runtime.database.eraseAll());
+  expect(await exportToFile(runtime)).toBeUndefined();
 });

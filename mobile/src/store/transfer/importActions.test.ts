@@ -118,6 +118,20 @@ test('an import, its Undo and a second import each reach another device', async 
   expect(listTaskTitles(deviceB.runtime)).toEqual(['Alpha', 'Beta', 'Buy milk']);
 });
 
+test('an Undo made while the import is being pushed is not reverted by the push', async () => {
+  const { deviceA, deviceB } = await startDevicePair();
+  let resumeNetwork;
+  const networkDelay = new Promise((resolve) => (resumeNetwork = resolve));
+  deviceA.remote.waitForNetwork = () => networkDelay;
+  const appliedImport = await importFile(deviceA.runtime, LIST_FILE);
+  await waitUntilIdle();
+  await undoImport(deviceA.runtime, appliedImport);
+  resumeNetwork();
+  await waitUntilIdle();
+  expect(listTaskTitles(deviceA.runtime)).toEqual(['Buy milk']);
+  expect(listTaskTitles(deviceB.runtime)).toEqual(['Buy milk']);
+});
+
 test('an import aborted while it is written leaves nothing behind', async () => {
   const controller = new AbortController();
   runtime.records.state.subscribe(({ tasks }) => tasks.size > 0 && controller.abort());

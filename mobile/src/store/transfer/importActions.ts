@@ -75,11 +75,12 @@ export async function undoImport(
   observer: JobObserver = {},
 ): Promise<void> {
   const snapshot = await loadSnapshot(runtime);
+  const { status } = getSyncEngine(runtime).state.getState();
   const job = planUndo(records, {
     before: previousRecords,
     current: snapshot,
     now: runtime.services.device.getNow(),
-    isSyncing: getSyncEngine(runtime).state.getState().status === 'syncing',
+    isSyncConnected: status === 'syncing' || status === 'synced',
   });
   commitPlan(runtime, await runJobInSlices(job, observer), snapshot);
 }

@@ -2,7 +2,7 @@ import { safeParse } from 'valibot';
 import type { CollectionName, RecordTypes } from '../../domain/collections';
 import { RECORD_SCHEMAS } from '../../domain/recordSchemas';
 
-/** The record as the server holds it: valid, not dirty and without unknown fields. */
+/** The record as the server or a backup holds it: valid, not dirty and without unknown fields. */
 export function parseRecord<Name extends CollectionName>(
   name: Name,
   data: unknown,
