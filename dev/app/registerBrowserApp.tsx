@@ -3,8 +3,10 @@ import { createRuntime } from '@dayfern/mobile/src/store/runtime';
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { activateControlsWithSpace } from './activateControlsWithSpace';
 import { createBrowserServices } from './createBrowserServices';
 import { keepFocusAfterSend } from './keepFocusAfterSend';
+import { manageSheetFocus } from './manageSheetFocus';
 import { findPanelContainer, MIN_WORKBENCH_WIDTH, Workbench } from './panel/Workbench';
 import './phoneParity.css';
 import { suppressClickAfterDrag } from './suppressClickAfterDrag';
@@ -16,6 +18,8 @@ function registerApp(): void {
   enableScreens();
   suppressClickAfterDrag();
   keepFocusAfterSend();
+  activateControlsWithSpace();
+  manageSheetFocus();
 
   const runtime = createRuntime(createBrowserServices());
   void runtime.records.load();

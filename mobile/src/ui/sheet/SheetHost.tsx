@@ -1,10 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, durations, spacing } from '../theme';
-import { cancelTopSheet, SheetIdContext, useSheetStore } from './sheetStore';
+import { cancelTopSheet, handleScrimPress, SheetIdContext, useSheetStore } from './sheetStore';
 
 /** A sibling of the panel: a Pressable around it would hide the panel's controls from VoiceOver. */
 function Scrim({ isVisible }: { isVisible: boolean }): ReactNode {
@@ -17,9 +17,11 @@ function Scrim({ isVisible }: { isVisible: boolean }): ReactNode {
   }, [isVisible, opacity]);
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fadeStyle]}>
-      <Pressable accessible={false} tabIndex={-1} onPress={cancelTopSheet} style={styles.fill} />
-    </Animated.View>
+    <Animated.View
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={handleScrimPress}
+      style={[StyleSheet.absoluteFill, styles.scrim, fadeStyle]}
+    />
   );
 }
 
@@ -28,7 +30,10 @@ export function SheetHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const entries = useSheetStore((state) => state.entries);
-  if (entries.length === 0) return null;
+  const hasSheets = entries.length > 0;
+  // Keeps the Modal mounted when a sheet opens in response to the previous one's result.
+  const hadSheets = useDeferredValue(hasSheets);
+  if (!hasSheets && !hadSheets) return null;
 
   return (
     <Modal
@@ -39,7 +44,7 @@ export function SheetHost(): ReactNode {
       onRequestClose={cancelTopSheet}
     >
       <GestureHandlerRootView style={styles.root}>
-        <Scrim isVisible={entries.some((entry) => !entry.isClosing)} />
+        <Scrim isVisible={entries.some((entry) => entry.phase !== 'closing')} />
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
@@ -61,7 +66,6 @@ export function SheetHost(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   root: { flex: 1, overflow: 'hidden' },
-  fill: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   scrim: { backgroundColor: colors.scrim },
   layer: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   covered: { display: 'none' },

@@ -1,11 +1,11 @@
-import { createContext, use, useCallback, type ReactNode } from 'react';
+import { createContext, use, useCallback, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export type SheetEntry = {
   id: number;
-  element: ReactNode;
-  isClosing: boolean;
+  element: ReactElement;
+  phase: 'opening' | 'open' | 'closing';
   onClosed: () => void;
 };
 
@@ -17,19 +17,28 @@ export const SheetIdContext = createContext(0);
 const cancelHandlers = new Map<number, () => void>();
 let lastSheetId = 0;
 
+function getTopEntry(): SheetEntry | undefined {
+  return useSheetStore.getState().entries.at(-1);
+}
+
 /** Shows `element`, which renders a Sheet. Resolves after that sheet has left the screen. */
-export function openSheet(element: ReactNode): Promise<void> {
+export function openSheet(element: ReactElement): Promise<void> {
+  // On a phone, both taps of a double tap can arrive before the Modal covers the control.
+  const topEntry = getTopEntry();
+  if (topEntry?.phase === 'opening' && topEntry.element.type === element.type)
+    return Promise.resolve();
+
   if (Keyboard.isVisible()) Keyboard.dismiss();
   lastSheetId += 1;
   return new Promise((onClosed) => {
-    const entry = { id: lastSheetId, element, isClosing: false, onClosed };
+    const entry: SheetEntry = { id: lastSheetId, element, phase: 'opening', onClosed };
     useSheetStore.setState(({ entries }) => ({ entries: [...entries, entry] }));
   });
 }
 
 /** Resolves with the value passed to `setResult`, or undefined if the sheet closed without one. */
 export async function openSheetForResult<Result>(
-  renderSheet: (setResult: (result: Result) => void) => ReactNode,
+  renderSheet: (setResult: (result: Result) => void) => ReactElement,
 ): Promise<Result | undefined> {
   let result: Result | undefined;
   await openSheet(
@@ -40,10 +49,16 @@ export async function openSheetForResult<Result>(
   return result;
 }
 
-function startClosing(id: number): void {
+function setPhase(id: number, phase: SheetEntry['phase']): void {
   useSheetStore.setState(({ entries }) => ({
-    entries: entries.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),
+    entries: entries.map((entry) =>
+      entry.id === id && entry.phase !== 'closing' ? { ...entry, phase } : entry,
+    ),
   }));
+}
+
+export function finishOpening(id: number): void {
+  setPhase(id, 'open');
 }
 
 export function removeSheet(id: number): void {
@@ -61,18 +76,23 @@ export function registerCancelHandler(id: number, handler: () => void): () => vo
   return () => cancelHandlers.delete(id);
 }
 
-/** Handles Back, Escape and a press on the scrim. */
+/** Handles Back and Escape. */
 export function cancelTopSheet(): void {
-  const topEntry = useSheetStore.getState().entries.at(-1);
-  if (!topEntry || topEntry.isClosing) return;
+  const topEntry = getTopEntry();
+  if (!topEntry || topEntry.phase === 'closing') return;
 
   const handler = cancelHandlers.get(topEntry.id);
   if (handler) handler();
   else removeSheet(topEntry.id);
 }
 
+/** Ignores the second tap of the double tap that opened the sheet. */
+export function handleScrimPress(): void {
+  if (getTopEntry()?.phase === 'open') cancelTopSheet();
+}
+
 /** Returns a function that closes the enclosing sheet without asking about unsaved changes. */
 export function useCloseSheet(): () => void {
   const id = use(SheetIdContext);
-  return useCallback(() => startClosing(id), [id]);
+  return useCallback(() => setPhase(id, 'closing'), [id]);
 }

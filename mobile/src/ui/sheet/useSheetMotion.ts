@@ -10,11 +10,12 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { durations, spacing } from '../theme';
-import { removeSheet, useSheetStore } from './sheetStore';
+import { finishOpening, removeSheet, useSheetStore } from './sheetStore';
 
 const CANCEL_DISTANCE = 96;
 const CANCEL_VELOCITY = 800;
 const ENTER_TIMING = { duration: durations.normal, easing: Easing.out(Easing.cubic) };
+const EXIT_TIMING = { duration: durations.fast };
 
 type SheetMotion = {
   slideStyle: AnimatedStyle<ViewStyle>;
@@ -27,21 +28,28 @@ export function useSheetMotion(id: number, onSwipeDown: () => void): SheetMotion
   const { height: windowHeight } = useWindowDimensions();
   const isTop = useSheetStore(({ entries }) => entries.at(-1)?.id === id);
   const isClosing = useSheetStore(({ entries }) =>
-    entries.some((entry) => entry.id === id && entry.isClosing),
+    entries.some((entry) => entry.id === id && entry.phase === 'closing'),
   );
   const offset = useSharedValue(windowHeight);
 
   useEffect(() => {
-    if (!isClosing) {
-      offset.set(isTop ? withTiming(0, ENTER_TIMING) : windowHeight);
-      return;
+    if (isClosing) {
+      offset.set(
+        withTiming(windowHeight, EXIT_TIMING, () => {
+          'worklet';
+          scheduleOnRN(removeSheet, id);
+        }),
+      );
+    } else if (isTop) {
+      offset.set(
+        withTiming(0, ENTER_TIMING, () => {
+          'worklet';
+          scheduleOnRN(finishOpening, id);
+        }),
+      );
+    } else {
+      offset.set(windowHeight);
     }
-    offset.set(
-      withTiming(windowHeight, { duration: durations.fast }, () => {
-        'worklet';
-        scheduleOnRN(removeSheet, id);
-      }),
-    );
   }, [id, isClosing, isTop, offset, windowHeight]);
 
   const swipeDownGesture = Gesture.Pan()
