@@ -7,3 +7,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* Yoga does not shrink a flex item by default. */
+svg {
+  flex-shrink: 0;
+}

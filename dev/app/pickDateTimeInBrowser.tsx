@@ -31,7 +31,7 @@ function DateTimeInput({ mode, label, value, onChange }: Props): ReactNode {
         background: colors.card,
         color: colors.ink,
         colorScheme: 'light dark',
-        font: `${typography.lead.fontSize}px system-ui, sans-serif`,
+        font: `${typography.lead.fontSize}px -apple-system, 'Segoe UI', Roboto, Helvetica, sans-serif`,
       }}
     />
   );

@@ -29,7 +29,7 @@ test('the tone changes the morning card', async ({ page }) => {
   await getButton(page, 'Settings').click();
   await chooseRadio(page, 'Direct');
   await getButton(page, 'Back').click();
-  await expect(page.getByText('Nothing is open today.')).toBeVisible();
+  await expect(page.getByText('Your day is clear.')).toBeVisible();
 });
 
 test('changed settings are kept after a restart', async ({ page }) => {

@@ -30,7 +30,7 @@ export const signInStrings = {
   rowHint: 'Or sign in with one you have used before.',
   title: 'Your email',
   introduction:
-    'An email keeps your tasks safe and in step on all your devices. If you have used Dayfern before, enter the same one. There is no password.',
+    'Keep your tasks safe and in step on every device. We send you a code, so there is no password.',
   choiceTitle: 'This email has tasks',
   merge: { label: 'Merge', hint: 'Keep both. What is on this device joins your account.' },
   replace: {

@@ -62,7 +62,7 @@ export const captureJobStrings = {
   formatPillLabel: (field: string, value: string): string => `${field}, ${value}`,
   addTime: 'Add time',
   fileKept: 'It stays on this device until you discard it.',
-  resumesOnline: 'It is saved on this device. Lisa will carry on when you are back online.',
+  resumesOnline: 'It is saved, and Lisa carries on when you are back online.',
   later: 'Later',
   continue: 'Continue',
   upgrade: 'Upgrade',

@@ -29,15 +29,15 @@ export const morningCardStrings = {
   greetings: { morning: 'Good morning.', afternoon: 'Good afternoon.', evening: 'Good evening.' },
   tones: {
     gentle: {
-      empty: 'Nothing is open yet. Take the day as it comes.',
+      empty: 'Take the day at your own pace.',
       formatLead: (count) => `${formatThings(count)} open today. A good place to begin is `,
     },
     direct: {
-      empty: 'Nothing is open today.',
+      empty: 'Your day is clear.',
       formatLead: (count) => `${formatThings(count)} open. Start with `,
     },
     playful: {
-      empty: 'A blank page. The day is all yours.',
+      empty: 'The day is all yours.',
       formatLead: (count) => `${formatThings(count)} ready to unfurl. First in line is `,
     },
   } satisfies Record<Tone, MorningText>,

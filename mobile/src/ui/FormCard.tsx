@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -42,24 +42,25 @@ function getAccessibleName({ label, value, hint, warning }: RowContentProps): st
 
 function RowContent({ label, icon, leading, value, hint, warning }: RowContentProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const caption = warning ?? hint;
   return (
     <>
       {(icon ?? leading) !== undefined && (
-        <View style={styles.leading}>{icon ? <Icon icon={icon} /> : leading}</View>
+        <View style={styles.iconSlot}>{icon ? <Icon icon={icon} /> : leading}</View>
       )}
       <View style={styles.texts}>
-        <View style={styles.labelAndValue}>
+        <View style={[styles.labels, { flexBasis: sizes.rowLabel * fontScale }]}>
           <Text style={styles.text}>{label}</Text>
-          {value !== undefined && (
-            <Text color="muted" style={styles.text}>
-              {value}
+          {caption !== undefined && (
+            <Text variant="meta" color={warning ? 'earlier' : 'muted'} style={styles.text}>
+              {caption}
             </Text>
           )}
         </View>
-        {caption !== undefined && (
-          <Text variant="meta" color={warning ? 'earlier' : 'muted'}>
-            {caption}
+        {value !== undefined && (
+          <Text color="muted" style={styles.text}>
+            {value}
           </Text>
         )}
       </View>
@@ -92,16 +93,17 @@ export function RadioRow({
   onPress,
   ...content
 }: RowContentProps & { isChecked: boolean; onPress: () => void }): ReactNode {
+  const styles = useStyles();
   return (
     <Touchable
       role="radio"
       aria-checked={isChecked}
       label={getAccessibleName(content)}
       onPress={() => onPress()}
-      style={useStyles().row}
+      style={styles.row}
     >
       <RowContent {...content} />
-      {isChecked && <Icon icon={Check} color="accent" />}
+      <View style={styles.iconSlot}>{isChecked && <Icon icon={Check} color="accent" />}</View>
     </Touchable>
   );
 }
@@ -137,18 +139,20 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
     paddingStart: spacing.lg,
     paddingEnd: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
     borderRadius: radii.card,
   },
-  leading: { width: sizes.icon, alignItems: 'center' },
-  texts: { flex: 1 },
-  labelAndValue: {
+  iconSlot: { width: sizes.icon, alignItems: 'center' },
+  // A value moves below the label when it would leave the label less than its flexBasis.
+  texts: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    alignItems: 'center',
     columnGap: spacing.md,
   },
-  text: { flexShrink: 1, maxWidth: '100%' },
+  labels: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
+  text: { maxWidth: '100%' },
   switchTrack: {
     width: sizes.control,
     padding: spacing.xxs,

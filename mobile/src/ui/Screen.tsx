@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../strings/common';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { contentColumn, createThemedStyles, MAX_BAR_FONT_SCALE, spacing } from './theme';
+import { contentColumn, createThemedStyles, MAX_BAR_FONT_SCALE, sizes, spacing } from './theme';
 import { ToastOutlet } from './toast/ToastOutlet';
 
 type Props = {
@@ -100,6 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
   band: { backgroundColor: colors.band },
   header: {
     ...contentColumn,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     paddingEnd: spacing.xs,

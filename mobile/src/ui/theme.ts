@@ -21,7 +21,9 @@ export const sizes = {
   touchTarget: 44,
   control: 50,
   illustration: 72,
+  header: 72,
   multilineField: 96,
+  rowLabel: 96,
   weekColumn: 168,
   maxContentWidth: 680,
 };

@@ -4,7 +4,7 @@ import { useAccountSession } from '../../store/account/accountSession';
 import { useRuntime } from '../../store/runtime';
 import { accountGoneStrings } from '../../strings/account';
 import { DismissibleCard } from '../../ui/DismissibleCard';
-import { Pill, PillRow } from '../../ui/Pill';
+import { Pill } from '../../ui/Pill';
 import { confirmAction } from '../../ui/sheet/confirmAction';
 import { Text } from '../../ui/Text';
 import { UnfinishedChangeNotice } from './UnfinishedChangeNotice';
@@ -23,12 +23,18 @@ function AccountGoneCard(): ReactNode {
   }
 
   return (
-    <DismissibleCard title={title} dismissLabel={dismiss} onDismiss={dismissCard}>
+    <DismissibleCard
+      title={title}
+      dismissLabel={dismiss}
+      onDismiss={dismissCard}
+      actions={
+        <>
+          <Pill isFilled label={keep} onPress={dismissCard} />
+          <Pill label={erase} onPress={eraseIfConfirmed} />
+        </>
+      }
+    >
       <Text>{message}</Text>
-      <PillRow>
-        <Pill isFilled label={keep} onPress={dismissCard} />
-        <Pill label={erase} onPress={eraseIfConfirmed} />
-      </PillRow>
     </DismissibleCard>
   );
 }

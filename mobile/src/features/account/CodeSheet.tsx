@@ -10,8 +10,8 @@ import { commonStrings } from '../../strings/common';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetIntroduction } from '../../ui/sheet/SheetIntroduction';
 import { useCloseSheet } from '../../ui/sheet/sheetStore';
-import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { spacing, typography } from '../../ui/theme';
 import { ResendCodeButton } from './ResendCodeButton';
@@ -65,9 +65,7 @@ export function CodeSheet({ email, resendAt, onSubmit, onBack }: Props): ReactNo
 
   return (
     <Sheet title={codeStrings.title} cancelLabel={commonStrings.back} onCancel={goBackUnlessBusy}>
-      <Text color="muted" isCentered>
-        {codeStrings.formatIntroduction(email)}
-      </Text>
+      <SheetIntroduction text={codeStrings.formatIntroduction(email)} />
       <TextField
         label={codeStrings.label}
         autoFocus

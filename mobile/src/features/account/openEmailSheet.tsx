@@ -3,7 +3,7 @@ import type { Timestamp } from '@dayfern/core/domain/time';
 import type { CodeRequest } from '@dayfern/core/ports/accountCallables';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useState, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { requestCode } from '../../store/account/accountActions';
 import { useRuntime } from '../../store/runtime';
@@ -11,9 +11,10 @@ import { describeAccountError, emailStrings } from '../../strings/account';
 import { Button } from '../../ui/Button';
 import { useGuardedClose } from '../../ui/sheet/confirmAction';
 import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetIntroduction } from '../../ui/sheet/SheetIntroduction';
 import { openSheetForResult } from '../../ui/sheet/sheetStore';
-import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { useTextFieldProps } from '../../ui/useTextFieldProps';
 import { CodeSheet } from './CodeSheet';
 
 const emailFormSchema = v.object({ email: createEmailSchema(emailStrings.invalid) });
@@ -31,7 +32,7 @@ function EmailSheet({ title, introduction, submitCode }: Props<void>): ReactNode
     defaultValues: { email: '' },
     resolver: valibotResolver(emailFormSchema),
   });
-  const { field, fieldState } = useController({ control, name: 'email' });
+  const emailField = useTextFieldProps(control, 'email');
   const cancelEditing = useGuardedClose(formState.isDirty);
 
   const submitForm = handleSubmit(({ email }) =>
@@ -53,10 +54,9 @@ function EmailSheet({ title, introduction, submitCode }: Props<void>): ReactNode
 
   return (
     <Sheet title={title} onCancel={cancelEditing}>
-      <Text color="muted" isCentered>
-        {introduction}
-      </Text>
+      <SheetIntroduction text={introduction} />
       <TextField
+        {...emailField}
         label={emailStrings.label}
         autoFocus
         autoCapitalize="none"
@@ -64,10 +64,7 @@ function EmailSheet({ title, introduction, submitCode }: Props<void>): ReactNode
         autoCorrect={false}
         inputMode="email"
         enterKeyHint="send"
-        value={field.value}
-        onChangeText={field.onChange}
         onSubmitEditing={() => submitForm()}
-        error={fieldState.error?.message}
       />
       <Button label={emailStrings.sendCode} onPress={submitForm} isBusy={formState.isSubmitting} />
     </Sheet>

@@ -6,17 +6,15 @@ import { useRuntime } from '../../store/runtime';
 import { captureJobStrings, captureStrings } from '../../strings/capture';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { SheetIntroduction } from '../../ui/sheet/SheetIntroduction';
 import { useCloseSheet } from '../../ui/sheet/sheetStore';
-import { Text } from '../../ui/Text';
 import { CandidateCard } from './CandidateCard';
 import { saveCapturedTasks } from './saveCapturedTasks';
 
 export function CandidateList({ job }: { job: CaptureJob }): ReactNode {
   return (
     <>
-      <Text variant="meta" color="muted" isCentered>
-        {captureJobStrings.reviewHint}
-      </Text>
+      <SheetIntroduction text={captureJobStrings.reviewHint} />
       {job.error === 'textTruncated' && <Notice message={captureJobStrings.textTruncated} />}
       {job.candidates.map((candidate, index) => (
         <CandidateCard

@@ -1,6 +1,8 @@
+import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { Icon } from '../../ui/Icon';
 import { createThemedStyles, radii, sizes, spacing } from '../../ui/theme';
 
 const BAR_COUNT = 32;
@@ -16,15 +18,19 @@ export function appendLevel(levels: readonly number[], decibels = MIN_DECIBELS):
   return [...levels.slice(1), Math.min(1, Math.max(0, level))];
 }
 
-/** A scrolling waveform. Under Reduce Motion it shows only the current level. */
+/** A scrolling waveform. Under Reduce Motion a still microphone replaces it. */
 export function LevelMeter({ levels }: { levels: readonly number[] }): ReactNode {
   const styles = useStyles();
-  const visibleLevels = useReducedMotion() ? levels.slice(-1) : levels;
+  const isMotionReduced = useReducedMotion();
   return (
     <View aria-hidden style={styles.meter}>
-      {visibleLevels.map((level, index) => (
-        <View key={index} style={[styles.bar, { height: level * sizes.illustration }]} />
-      ))}
+      {isMotionReduced ? (
+        <Icon icon={Mic} color="accent" size="largeIcon" />
+      ) : (
+        levels.map((level, index) => (
+          <View key={index} style={[styles.bar, { height: level * sizes.illustration }]} />
+        ))
+      )}
     </View>
   );
 }

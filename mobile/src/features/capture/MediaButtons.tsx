@@ -1,12 +1,10 @@
-import { hasPlus } from '@dayfern/core/domain/account';
 import type { CaptureDefaults } from '@dayfern/core/domain/captureJob';
-import { countRemainingUses, PLUS_LIMITS } from '@dayfern/core/domain/planLimits';
+import { PLUS_LIMITS } from '@dayfern/core/domain/planLimits';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Mic from 'lucide-react-native/icons/mic';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAccountStatus } from '../../store/account/serverClient';
-import { useToday } from '../../store/hooks';
+import { useHasPlus } from '../../store/plus/useHasPlus';
 import { useRuntime } from '../../store/runtime';
 import { captureStrings } from '../../strings/capture';
 import { commonStrings } from '../../strings/common';
@@ -16,6 +14,7 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useRemainingUses } from '../companion/useRemainingUses';
 import { captureMedia, type MediaFailure, type MediaKind } from './captureMedia';
 
 type MediaButtonProps = Action & { icon: IconComponent; hint: string };
@@ -44,14 +43,13 @@ function MediaButton({ label, hint, icon, isDisabled, onPress }: MediaButtonProp
 }
 
 function usePlanHints(): Record<MediaKind, string> {
-  const now = useRuntime().services.device.getNow();
-  const account = useAccountStatus();
-  const today = useToday();
-  if (hasPlus(account, now)) {
+  const isPlus = useHasPlus();
+  const useCount = useRemainingUses('voice');
+
+  if (isPlus) {
     const voice = captureStrings.formatRecordingLimit(PLUS_LIMITS.recordingSeconds);
     return { voice, image: captureStrings.imageHint };
   }
-  const useCount = countRemainingUses(account, 'voice', today, now);
   return {
     voice: captureStrings.formatRemainingUses(useCount),
     image: captureStrings.imageRequiresPlus,

@@ -10,6 +10,7 @@ import { commonStrings } from '../../strings/common';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetIntroduction } from '../../ui/sheet/SheetIntroduction';
 import { useCloseSheet } from '../../ui/sheet/sheetStore';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
@@ -80,9 +81,7 @@ export function RecordingSheet({ limitSeconds, defaults, onResult }: Props): Rea
       leadingAction={{ label: commonStrings.discard, onPress: discardRecording }}
       footer={<Button label={recordingStrings.stop} onPress={stopRecording} />}
     >
-      <Text variant="meta" color="muted" isCentered>
-        {recordingStrings.hint}
-      </Text>
+      <SheetIntroduction text={recordingStrings.hint} />
       <Card style={styles.card}>
         <LevelMeter levels={levels} />
         <Text role="timer" variant="screenTitle" isCentered style={styles.timer}>

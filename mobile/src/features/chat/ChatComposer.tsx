@@ -10,6 +10,7 @@ import { ComposerBar } from '../../ui/ComposerBar';
 import { Pill, PillRow } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/theme';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { useRemainingUses } from '../companion/useRemainingUses';
 
 function RemainingMessagesNote(): ReactNode {
@@ -28,6 +29,7 @@ type Props = { canSend: boolean; onSend: (text: string) => void };
 export function ChatComposer({ canSend, onSend }: Props): ReactNode {
   const { database } = useRuntime();
   const [text, setText] = useState('');
+  const isShortWindow = useIsShortWindow();
   const trimmedText = text.trim();
   const isTooLong = !isWithinLength(trimmedText, MAX_CHAT_MESSAGE_LENGTH);
   const canSubmit = canSend && trimmedText !== '' && !isTooLong;
@@ -42,7 +44,7 @@ export function ChatComposer({ canSend, onSend }: Props): ReactNode {
 
   return (
     <View style={styles.composer}>
-      {text === '' && (
+      {text === '' && !isShortWindow && (
         <PillRow>
           {chatStrings.starters.map((starter) => (
             <Pill

@@ -5,7 +5,7 @@ import type { Schedule } from '@dayfern/core/logic/tasks/rescheduleTask';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import isEqual from 'fast-deep-equal';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { proposalStrings } from '../../strings/chat';
@@ -16,6 +16,7 @@ import { useGuardedClose } from '../../ui/sheet/confirmAction';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCloseSheet } from '../../ui/sheet/sheetStore';
 import { spacing } from '../../ui/theme';
+import { useTextFieldProps } from '../../ui/useTextFieldProps';
 import { WrappingTextField } from '../../ui/WrappingTextField';
 import { DayRow, RepeatRow, TimeRow } from '../schedule/ScheduleRows';
 
@@ -36,6 +37,7 @@ export function TaskProposalSheet({ proposal, onAdd }: Props): ReactNode {
     defaultValues: { title: proposal.title },
     resolver: valibotResolver(titleFormSchema),
   });
+  const titleField = useTextFieldProps(control, 'title');
   const cancelEditing = useGuardedClose(
     formState.isDirty || !isEqual(schedule, toSchedule(proposal)),
   );
@@ -53,19 +55,7 @@ export function TaskProposalSheet({ proposal, onAdd }: Props): ReactNode {
       action={{ label: proposalStrings.add, onPress: submitForm }}
     >
       <Card style={styles.titleCard}>
-        <Controller
-          control={control}
-          name="title"
-          render={({ field, fieldState }) => (
-            <WrappingTextField
-              ref={field.ref}
-              label={taskDetailStrings.titleField}
-              value={field.value}
-              onChangeText={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <WrappingTextField {...titleField} label={taskDetailStrings.titleField} />
       </Card>
       <FormCard>
         <DayRow schedule={schedule} onChange={setSchedule} />

@@ -1,12 +1,13 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { commonStrings } from '../../strings/common';
 import { useGuardedClose } from '../../ui/sheet/confirmAction';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCloseSheet } from '../../ui/sheet/sheetStore';
 import { TextField } from '../../ui/TextField';
+import { useTextFieldProps } from '../../ui/useTextFieldProps';
 
 type Props = {
   title: string;
@@ -29,6 +30,7 @@ export function TextEditorSheet({
     defaultValues: { text: initialText },
     resolver: valibotResolver(v.object({ text: textSchema })),
   });
+  const textField = useTextFieldProps(control, 'text');
   const cancelEditing = useGuardedClose(formState.isDirty);
 
   const submitForm = handleSubmit(({ text }) => {
@@ -42,22 +44,7 @@ export function TextEditorSheet({
       onCancel={cancelEditing}
       action={{ label: commonStrings.save, onPress: submitForm }}
     >
-      <Controller
-        control={control}
-        name="text"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            multiline
-            autoFocus
-            scrollEnabled={false}
-            label={fieldLabel}
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <TextField {...textField} multiline autoFocus scrollEnabled={false} label={fieldLabel} />
     </Sheet>
   );
 }

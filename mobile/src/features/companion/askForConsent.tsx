@@ -6,6 +6,7 @@ import { consentStrings } from '../../strings/companion';
 import { Button } from '../../ui/Button';
 import { FormCard, FormRow } from '../../ui/FormCard';
 import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetIntroduction } from '../../ui/sheet/SheetIntroduction';
 import { openSheetForResult, useCloseSheet } from '../../ui/sheet/sheetStore';
 import { Text } from '../../ui/Text';
 
@@ -27,9 +28,7 @@ function ConsentSheet({ onAllow }: { onAllow: () => void }): ReactNode {
         </>
       }
     >
-      <Text color="muted" isCentered>
-        {consentStrings.introduction}
-      </Text>
+      <SheetIntroduction text={consentStrings.introduction} />
       <FormCard>
         <FormRow icon={Send} {...consentStrings.sent} />
         <FormRow icon={Lock} {...consentStrings.neverSent} />

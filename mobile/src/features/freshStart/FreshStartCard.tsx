@@ -8,7 +8,7 @@ import { selectOpenTasks } from '../../store/records/selectors';
 import { useRuntime } from '../../store/runtime';
 import { freshStartStrings } from '../../strings/freshStart';
 import { DismissibleCard } from '../../ui/DismissibleCard';
-import { Pill, PillRow } from '../../ui/Pill';
+import { Pill } from '../../ui/Pill';
 import { openSheet } from '../../ui/sheet/sheetStore';
 import { Text } from '../../ui/Text';
 import { FreshStartSheet } from './FreshStartSheet';
@@ -28,16 +28,16 @@ export function FreshStartCard(): ReactNode {
       title={freshStartStrings.cardTitle}
       dismissLabel={freshStartStrings.dismissCard}
       onDismiss={() => dismissalDay.update(() => today)}
-    >
-      <Text>{freshStartStrings.cardMessage}</Text>
-      <PillRow>
+      actions={
         <Pill
           isFilled
           icon={Sprout}
           label={freshStartStrings.title}
           onPress={() => openSheet(<FreshStartSheet />)}
         />
-      </PillRow>
+      }
+    >
+      <Text>{freshStartStrings.cardMessage}</Text>
     </DismissibleCard>
   );
 }

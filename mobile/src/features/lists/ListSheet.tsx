@@ -18,6 +18,7 @@ import { Sheet } from '../../ui/sheet/Sheet';
 import { openSheet, openSheetForResult, useCloseSheet } from '../../ui/sheet/sheetStore';
 import { TextField } from '../../ui/TextField';
 import { showUndoToast } from '../../ui/toast/toastStore';
+import { useTextFieldProps } from '../../ui/useTextFieldProps';
 import { openTab } from '../routes';
 import { ColorPicker } from './ColorPicker';
 
@@ -41,6 +42,7 @@ function ListForm({ title, initialFields, onSave, children }: ListFormProps): Re
     defaultValues: initialFields,
     resolver: valibotResolver(listFieldsSchema),
   });
+  const nameField = useTextFieldProps(control, 'name');
   const cancelEditing = useGuardedClose(formState.isDirty);
 
   const submitForm = handleSubmit((fields) => {
@@ -54,21 +56,12 @@ function ListForm({ title, initialFields, onSave, children }: ListFormProps): Re
       onCancel={cancelEditing}
       action={{ label: commonStrings.save, onPress: submitForm }}
     >
-      <Controller
-        control={control}
-        name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={listStrings.name}
-            autoFocus={initialFields.name === ''}
-            enterKeyHint="done"
-            value={field.value}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => submitForm()}
-            error={fieldState.error?.message}
-          />
-        )}
+      <TextField
+        {...nameField}
+        label={listStrings.name}
+        autoFocus={initialFields.name === ''}
+        enterKeyHint="done"
+        onSubmitEditing={() => submitForm()}
       />
       <SectionHeader title={listStrings.color} />
       <Controller

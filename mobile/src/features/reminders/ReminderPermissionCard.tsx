@@ -7,7 +7,7 @@ import { createPersistedValue } from '../../store/storage/persistedValue';
 import { commonStrings } from '../../strings/common';
 import { permissionStrings } from '../../strings/notifications';
 import { DismissibleCard } from '../../ui/DismissibleCard';
-import { Pill, PillRow } from '../../ui/Pill';
+import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { useNotificationPermission } from './useNotificationPermission';
 
@@ -16,7 +16,7 @@ const getCardDismissal = definePerRuntime(({ database }) =>
 );
 
 /** Reminders that arrive by sync or import pass no permission prompt, so Today points them out. */
-export function ReminderPermissionCard(): ReactNode {
+export function ReminderPermissionCard({ fallback }: { fallback?: ReactNode }): ReactNode {
   const runtime = useRuntime();
   const { permission } = useNotificationPermission();
   const hasUpcomingReminders = useStore(
@@ -31,22 +31,22 @@ export function ReminderPermissionCard(): ReactNode {
     if (permission === 'granted') void dismissal.reset();
   }, [permission, dismissal]);
 
-  if (permission === 'granted' || !hasUpcomingReminders || isHidden) return null;
+  if (permission === 'granted' || !hasUpcomingReminders || isHidden) return fallback;
   return (
     <DismissibleCard
       title={permissionStrings.cardTitle}
       dismissLabel={permissionStrings.dismissCard}
       onDismiss={() => dismissal.update(() => true)}
-    >
-      <Text>{permissionStrings.cardMessage}</Text>
-      <PillRow>
+      actions={
         <Pill
           isFilled
           icon={Bell}
           label={permission === 'denied' ? commonStrings.openSettings : permissionStrings.allow}
           onPress={() => changePermission(runtime)}
         />
-      </PillRow>
+      }
+    >
+      <Text>{permissionStrings.cardMessage}</Text>
     </DismissibleCard>
   );
 }

@@ -12,11 +12,11 @@ import {
 import { useRuntime } from '../../store/runtime';
 import { reviewOfferStrings, reviewStrings } from '../../strings/review';
 import { DismissibleCard } from '../../ui/DismissibleCard';
-import { Pill, PillRow } from '../../ui/Pill';
+import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { openReview } from './openReview';
 
-export function ReviewOfferCard(): ReactNode {
+export function ReviewOfferCard({ fallback }: { fallback?: ReactNode }): ReactNode {
   const runtime = useRuntime();
   const settings = useSettings();
   const isPlus = useHasPlus();
@@ -24,23 +24,23 @@ export function ReviewOfferCard(): ReactNode {
   const { value: seenReviews, isLoaded } = useStore(getSeenReviews(runtime).state);
   const periods = listOfferablePeriods({ today, time, settings, isPlus, seenReviews });
   const period = useRecords((state) => selectOfferedPeriod(state, periods));
-  if (!isLoaded || !period) return null;
+  if (!isLoaded || !period) return fallback;
 
   return (
     <DismissibleCard
       title={reviewStrings.titles[period.kind]}
       dismissLabel={reviewOfferStrings.dismiss}
       onDismiss={() => markReviewSeen(runtime, period)}
-    >
-      <Text>{reviewOfferStrings.tones[settings.tone][period.kind]}</Text>
-      <PillRow>
+      actions={
         <Pill
           isFilled
           icon={NotebookPen}
           label={reviewOfferStrings.open}
           onPress={() => openReview(period)}
         />
-      </PillRow>
+      }
+    >
+      <Text>{reviewOfferStrings.tones[settings.tone][period.kind]}</Text>
     </DismissibleCard>
   );
 }

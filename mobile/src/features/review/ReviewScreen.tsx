@@ -18,20 +18,15 @@ import { markReviewSeen } from '../../store/review/reviewOffers';
 import { useRuntime } from '../../store/runtime';
 import { describeReviewPeriod, reviewStrings } from '../../strings/review';
 import { Screen } from '../../ui/Screen';
-import { SectionHeader } from '../../ui/SectionHeader';
 import { spacing } from '../../ui/theme';
 import { HistoryLoader } from '../history/HistoryLoader';
 import type { StackParams } from '../routes';
+import { createSection } from '../task/createSection';
 import { useDoneTaskIds, useOpenTaskIds } from '../task/displayedTasks';
-import { TaskFlatList, type TaskListItem } from '../task/TaskFlatList';
+import { TaskFlatList } from '../task/TaskFlatList';
 import { CarryButton } from './CarryButton';
 import { MovePromptCard } from './MovePromptCard';
 import { ReviewNote } from './ReviewNote';
-
-function buildSection(title: string, taskIds: readonly string[]): TaskListItem[] {
-  if (taskIds.length === 0) return [];
-  return [{ key: title, element: <SectionHeader title={title} /> }, ...taskIds];
-}
 
 function useRoutePeriod(): ReviewPeriod {
   const { kind, periodStart } = useRoute<RouteProp<StackParams, 'Review'>>().params;
@@ -44,8 +39,11 @@ export function ReviewScreen(): ReactNode {
   const period = useRoutePeriod();
   const isDue = useClock(({ today, time }) => isPeriodDue(period, today, time));
   const completedIds = useDoneTaskIds((state) => listCompletedTasks(selectAllTasks(state), period));
-  const movedIds = useOpenTaskIds((tasks) => listMovedTasks(tasks, period));
-  const unfinishedIds = useOpenTaskIds((tasks) => listUnfinishedTasks(tasks, period));
+  // These two groups describe the present, so a past review omits them.
+  const movedIds = useOpenTaskIds((tasks) => (isDue ? listMovedTasks(tasks, period) : []));
+  const unfinishedIds = useOpenTaskIds((tasks) =>
+    isDue ? listUnfinishedTasks(tasks, period) : [],
+  );
 
   useEffect(() => {
     if (isDue) markReviewSeen(runtime, period);
@@ -53,9 +51,9 @@ export function ReviewScreen(): ReactNode {
 
   const hasOpenTasks = movedIds.length + unfinishedIds.length > 0;
   const items = [
-    ...buildSection(reviewStrings.done, completedIds),
-    ...buildSection(reviewStrings.moved, movedIds),
-    ...buildSection(reviewStrings.stillOpen, unfinishedIds),
+    ...createSection(reviewStrings.done, completedIds),
+    ...createSection(reviewStrings.moved, movedIds),
+    ...createSection(reviewStrings.stillOpen, unfinishedIds),
   ];
 
   return (
@@ -63,7 +61,7 @@ export function ReviewScreen(): ReactNode {
       key={getReviewId(period)}
       title={reviewStrings.titles[period.kind]}
       subtitle={describeReviewPeriod(period, dates)}
-      footer={isDue && hasOpenTasks && <CarryButton period={period} />}
+      footer={hasOpenTasks && <CarryButton period={period} />}
     >
       <TaskFlatList
         items={items}

@@ -8,10 +8,10 @@ import { listStrings } from '../../strings/planner';
 import { describeReviewPeriod, reviewListStrings, reviewStrings } from '../../strings/review';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
-import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { createSection } from '../task/createSection';
 import { TaskFlatList } from '../task/TaskFlatList';
 import { DueReviewsCard } from './DueReviewsCard';
 import { openReview } from './openReview';
@@ -43,13 +43,11 @@ export function ReviewsScreen(): ReactNode {
   const items = useRecords(selectWrittenReviews)
     .filter((review) => !dueIds.includes(review.id))
     .map((review) => ({ key: review.id, element: <PastReviewRow review={review} /> }));
-  if (items.length > 0)
-    items.unshift({ key: 'header', element: <SectionHeader title={reviewListStrings.past} /> });
 
   return (
     <Screen title={listStrings.reviews} subtitle={reviewListStrings.subtitle}>
       <TaskFlatList
-        items={items}
+        items={createSection(reviewListStrings.past, items)}
         emptyMessage={reviewListStrings.empty}
         ListHeaderComponent={DueReviewsCard}
         ListHeaderComponentStyle={styles.header}

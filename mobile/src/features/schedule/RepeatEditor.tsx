@@ -3,18 +3,17 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDateFormatter } from '../../store/hooks';
 import { formatInterval } from '../../strings/repeat';
 import { scheduleStrings } from '../../strings/task';
 import { Card } from '../../ui/Card';
 import { FormCard, SwitchRow } from '../../ui/FormCard';
 import { IconButton } from '../../ui/IconButton';
-import { Pill, PillRadioGroup, PillRow } from '../../ui/Pill';
+import { PillRadioGroup } from '../../ui/Pill';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { WeekdayPicker } from './WeekdayPicker';
 
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 const UNIT_OPTIONS = REPEAT_UNITS.map((unit) => ({
   value: unit,
   label: scheduleStrings.units[unit],
@@ -27,16 +26,7 @@ export function RepeatEditor({
   repeat: Repeat;
   onChange: (changes: Partial<Repeat>) => void;
 }): ReactNode {
-  const dates = useDateFormatter();
   const { interval, unit, weekdays, afterCompletion } = repeat;
-
-  function toggleWeekday(weekday: number): void {
-    onChange({
-      weekdays: weekdays.includes(weekday)
-        ? weekdays.filter((other) => other !== weekday)
-        : [...weekdays, weekday],
-    });
-  }
 
   return (
     <>
@@ -67,17 +57,7 @@ export function RepeatEditor({
       {weekdays.length > 0 && (
         <>
           <SectionHeader title={scheduleStrings.onWeekdays} />
-          <PillRow>
-            {WEEKDAYS_FROM_MONDAY.map((weekday) => (
-              <Pill
-                key={weekday}
-                role="checkbox"
-                label={dates.formatWeekday(weekday, 'shortWeekday')}
-                isFilled={weekdays.includes(weekday)}
-                onPress={() => toggleWeekday(weekday)}
-              />
-            ))}
-          </PillRow>
+          <WeekdayPicker value={weekdays} onChange={(value) => onChange({ weekdays: value })} />
         </>
       )}
       <FormCard>

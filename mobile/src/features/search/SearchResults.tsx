@@ -8,9 +8,9 @@ import { searchDoneTasks } from '../../store/search/taskSearch';
 import { historyStrings, todayStrings } from '../../strings/planner';
 import { searchStrings } from '../../strings/search';
 import { Icon } from '../../ui/Icon';
-import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { createSection } from '../task/createSection';
 import { useDoneTaskIds, useOpenTaskIds } from '../task/displayedTasks';
 import { TaskFlatList, type TaskListItem } from '../task/TaskFlatList';
 import { TaskRow } from '../task/TaskRow';
@@ -30,11 +30,6 @@ function MatchExcerpt({ taskId, query }: { taskId: string; query: string }): Rea
       </Text>
     </View>
   );
-}
-
-function createSection(title: string, taskIds: readonly string[]): TaskListItem[] {
-  if (taskIds.length === 0) return [];
-  return [{ key: title, element: <SectionHeader title={title} /> }, ...taskIds];
 }
 
 function getEmptyMessage(query: string, isHistoryLoaded: boolean): string {

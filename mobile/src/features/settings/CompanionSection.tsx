@@ -1,14 +1,13 @@
-import { hasPlus } from '@dayfern/core/domain/account';
 import { TONES } from '@dayfern/core/domain/settings';
 import Bell from 'lucide-react-native/icons/bell';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Brain from 'lucide-react-native/icons/brain';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { useAccountStatus } from '../../store/account/serverClient';
 import { useRecords, useSettings } from '../../store/hooks';
 import { selectMemoryItems } from '../../store/memory/memoryItems';
 import { changePermission } from '../../store/notifications/permission';
+import { useHasPlus } from '../../store/plus/useHasPlus';
 import { updateSettings } from '../../store/records/settingsActions';
 import { useRuntime } from '../../store/runtime';
 import { settingsStrings } from '../../strings/settings';
@@ -23,7 +22,7 @@ const TONE_OPTIONS = TONES.map((tone) => ({ value: tone, label: settingsStrings.
 
 function MemorySwitch(): ReactNode {
   const runtime = useRuntime();
-  const isPlus = hasPlus(useAccountStatus(), runtime.services.device.getNow());
+  const isPlus = useHasPlus();
   return (
     <SwitchRow
       icon={Brain}

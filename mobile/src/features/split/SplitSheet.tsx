@@ -10,6 +10,7 @@ import { CheckRing } from '../../ui/CheckRing';
 import { FormCard } from '../../ui/FormCard';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetIntroduction } from '../../ui/sheet/SheetIntroduction';
 import { useCloseSheet } from '../../ui/sheet/sheetStore';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/theme';
@@ -60,9 +61,7 @@ export function SplitSheet({ task, onAccept }: SplitSheetProps): ReactNode {
         />
       }
     >
-      <Text variant="meta" color="muted" isCentered>
-        {splitStrings.hint}
-      </Text>
+      <SheetIntroduction text={splitStrings.hint} />
       <FormCard>
         {stepTitles.map((title) => (
           <View key={title} style={styles.row}>

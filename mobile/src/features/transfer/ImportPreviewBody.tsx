@@ -4,7 +4,7 @@ import type { ImportPreview } from '../../store/transfer/importActions';
 import { importStrings } from '../../strings/transfer';
 import { FormCard, FormRow, SwitchRow } from '../../ui/FormCard';
 import { Notice } from '../../ui/Notice';
-import { Text } from '../../ui/Text';
+import { SheetIntroduction } from '../../ui/sheet/SheetIntroduction';
 import { SkippedItems } from './SkippedItems';
 
 type Props = {
@@ -25,9 +25,7 @@ export function ImportPreviewBody({
   const { changeCounts, unchangedTaskCount, overdueTaskCount } = preview.summary;
   return (
     <>
-      <Text color="muted" isCentered numberOfLines={2}>
-        {preview.fileName}
-      </Text>
+      <SheetIntroduction text={preview.fileName} />
       {hasChanges(preview) ? (
         <FormCard>
           {CHANGE_KINDS.filter((kind) => changeCounts[kind] > 0).map((kind) => (

@@ -7,8 +7,8 @@ import { FormCard, FormRow } from '../../ui/FormCard';
 import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetIntroduction } from '../../ui/sheet/SheetIntroduction';
 import { useCloseSheet } from '../../ui/sheet/sheetStore';
-import { Text } from '../../ui/Text';
 import { hasChanges, ImportPreviewBody } from './ImportPreviewBody';
 import { useImportFlow } from './useImportFlow';
 
@@ -32,9 +32,7 @@ export function ImportSheet(): ReactNode {
           footer={<Button label={importStrings.chooseFile} onPress={chooseFile} />}
         >
           {stage.message === undefined ? (
-            <Text color="muted" isCentered>
-              {importStrings.introduction}
-            </Text>
+            <SheetIntroduction text={importStrings.introduction} />
           ) : (
             <Notice message={stage.message} />
           )}

@@ -8,6 +8,7 @@ import type { Action } from '../Button';
 import { Text } from '../Text';
 import { createThemedStyles, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../theme';
 import { Touchable } from '../Touchable';
+import { useIsShortWindow } from '../useIsShortWindow';
 import { registerCancelHandler, SheetIdContext, useCloseSheet } from './sheetStore';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -19,7 +20,7 @@ type Props = {
   /** Replaces the left header button only, for an action that a swipe must not trigger. */
   leadingAction?: Action;
   action?: Action;
-  /** Pinned below the body. */
+  /** Pinned below the body, except in a short window, where it scrolls with the body. */
   footer?: ReactNode;
   /** Set to false when `children` is a virtualized list that scrolls and pads itself. */
   isScrollable?: boolean;
@@ -42,6 +43,7 @@ export function Sheet({
   const closeSheet = useCloseSheet();
   const cancelSheet = onCancel ?? closeSheet;
   const { slideStyle, swipeDownGesture, isClosing } = useSheetMotion(id, cancelSheet);
+  const isFooterInBody = useIsShortWindow() && isScrollable;
   const leading = leadingAction ?? { label: cancelLabel, onPress: cancelSheet };
 
   useEffect(() => registerCancelHandler(id, cancelSheet), [id, cancelSheet]);
@@ -96,11 +98,12 @@ export function Sheet({
       {isScrollable ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
           {children}
+          {isFooterInBody && footer}
         </ScrollView>
       ) : (
         children
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer && !isFooterInBody ? <View style={styles.footer}>{footer}</View> : null}
       {/* Absorbs the second tap of a double tap, which would otherwise repeat the action. */}
       {isClosing && <View collapsable={false} style={styles.touchBlocker} />}
     </Animated.View>

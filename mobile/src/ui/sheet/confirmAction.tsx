@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { commonStrings } from '../../strings/common';
 import { Button } from '../Button';
-import { Text } from '../Text';
 import { Sheet } from './Sheet';
+import { SheetIntroduction } from './SheetIntroduction';
 import { openSheetForResult, useCloseSheet } from './sheetStore';
 
 type Confirmation = {
@@ -44,9 +44,7 @@ function ConfirmationSheet({
         </>
       }
     >
-      <Text color="muted" isCentered>
-        {message}
-      </Text>
+      <SheetIntroduction text={message} />
     </Sheet>
   );
 }

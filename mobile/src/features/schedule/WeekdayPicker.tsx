@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useDateFormatter } from '../../store/hooks';
+import { Text } from '../../ui/Text';
+import { createThemedStyles, radii, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+
+const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
+type Props = { value: readonly number[]; onChange: (weekdays: number[]) => void };
+
+export function WeekdayPicker({ value, onChange }: Props): ReactNode {
+  const styles = useStyles();
+  const dates = useDateFormatter();
+
+  return (
+    <View style={styles.row}>
+      {WEEKDAYS_FROM_MONDAY.map((weekday) => {
+        const isChecked = value.includes(weekday);
+        const label = dates.formatWeekday(weekday, 'shortWeekday');
+        return (
+          <Touchable
+            key={weekday}
+            role="checkbox"
+            aria-checked={isChecked}
+            label={label}
+            onPress={() =>
+              onChange(isChecked ? value.filter((other) => other !== weekday) : [...value, weekday])
+            }
+            style={[styles.weekday, isChecked && styles.checked]}
+          >
+            <Text variant="pill" color={isChecked ? 'onAccent' : 'accent'} isCentered>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // Seven touch targets fit a window 320 wide only by extending into the gutters.
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -(spacing.xs + spacing.xxs) },
+  weekday: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.xxs,
+    borderRadius: radii.full,
+    borderWidth: spacing.xs,
+    borderColor: colors.canvas,
+    backgroundColor: colors.softFill,
+  },
+  checked: { backgroundColor: colors.accent },
+}));
