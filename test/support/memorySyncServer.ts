@@ -1,21 +1,63 @@
-import { INITIAL_SEQUENCES, SyncError } from '@dayfern/core/ports/syncRemote';
+import type { CollectionName } from '@dayfern/core/domain/collections';
+import {
+  INITIAL_SEQUENCES,
+  SyncError,
+  type Sequences,
+  type SyncCounter,
+  type SyncDocument,
+  type SyncRemote,
+} from '@dayfern/core/ports/syncRemote';
 import { TEST_NOW } from './testRuntime';
+
+type CollectionMaps<Key, Value> = Record<CollectionName, Map<Key, Value>>;
+
+type Account = {
+  counter: SyncCounter;
+  collections: CollectionMaps<string, SyncDocument>;
+  idsBySeq: CollectionMaps<number, string>;
+  listeners: Set<() => void>;
+};
+
+type Write = { name: CollectionName; documents: readonly SyncDocument[]; lastSeq: number };
+
+interface MemorySyncRemote extends SyncRemote {
+  readCount: number;
+  writeCount: number;
+  waitForNetwork(): Promise<unknown>;
+  setOnline(isOnline: boolean): void;
+}
+
+interface MemorySyncServer {
+  now: number;
+  refusedUids: Set<string>;
+  /** A commit that writes one of these document ids is rejected. */
+  rejectedIds: Set<string>;
+  createRemote(): MemorySyncRemote;
+  getAccount(uid: string): Account;
+}
+
+function getVersion(document: SyncDocument | undefined): number {
+  return document && 'version' in document ? Number(document.version) : 0;
+}
 
 /**
  * A SyncRemote for one device. `readCount` and `writeCount` count documents as Firestore bills
  * them. `waitForNetwork` is awaited before each request and each reply, so a test can delay or fail
  * either by replacing it.
  */
-function createMemorySyncRemote(server) {
-  const listeners = new Set();
+function createMemorySyncRemote(server: MemorySyncServer): MemorySyncRemote {
+  const listeners = new Set<() => void>();
   let isOnline = true;
 
-  function findAccessError(uid) {
+  function findAccessError(uid: string): SyncError | null {
     if (!isOnline) return new SyncError('offline', 'The device is offline');
     return server.refusedUids.has(uid) ? new SyncError('refused', 'No access to the uid') : null;
   }
 
-  async function sendRequest(uid, handleRequest) {
+  async function sendRequest<Reply>(
+    uid: string,
+    handleRequest: (account: Account) => Reply,
+  ): Promise<Reply> {
     await remote.waitForNetwork();
     if (findAccessError(uid)) throw findAccessError(uid);
     const reply = structuredClone(handleRequest(server.getAccount(uid)));
@@ -24,7 +66,10 @@ function createMemorySyncRemote(server) {
     return reply;
   }
 
-  function readDocuments(uid, selectDocuments) {
+  function readDocuments<Item>(
+    uid: string,
+    selectDocuments: (account: Account) => Item[],
+  ): Promise<Item[]> {
     return sendRequest(uid, (account) => {
       const documents = selectDocuments(account);
       remote.readCount += Math.max(1, documents.length);
@@ -33,14 +78,15 @@ function createMemorySyncRemote(server) {
   }
 
   /** Returns false if the counter has moved since the transaction read it. */
-  function commitWrite(account, readSequences, { name, documents, lastSeq }) {
+  function commitWrite(account: Account, readSequences: Sequences, write?: Write): boolean {
     if (JSON.stringify(account.counter.sequences) !== JSON.stringify(readSequences)) return false;
-    if (documents.length === 0) return true;
+    if (!write) return true;
 
+    const { name, documents, lastSeq } = write;
     const collection = account.collections[name];
-    const isRejected = (document) =>
+    const isRejected = (document: SyncDocument): boolean =>
       server.rejectedIds.has(document.id) ||
-      document.version < collection.get(document.id)?.version;
+      getVersion(document) < getVersion(collection.get(document.id));
     if (documents.some(isRejected)) throw new SyncError('writeRejected', 'Document is rejected');
 
     for (const document of documents) {
@@ -55,7 +101,7 @@ function createMemorySyncRemote(server) {
     return true;
   }
 
-  const remote = {
+  const remote: MemorySyncRemote = {
     readCount: 0,
     writeCount: 0,
     waitForNetwork: async () => {},
@@ -67,12 +113,12 @@ function createMemorySyncRemote(server) {
     subscribeToCounter(uid, onCounter, onError) {
       const account = server.getAccount(uid);
 
-      function unsubscribe() {
+      function unsubscribe(): void {
         listeners.delete(notifyListener);
         account.listeners.delete(notifyListener);
       }
 
-      function notifyListener() {
+      function notifyListener(): void {
         if (!listeners.has(notifyListener)) return;
         const error = findAccessError(uid);
         if (error?.code === 'refused') unsubscribe();
@@ -88,16 +134,18 @@ function createMemorySyncRemote(server) {
     },
     readPage: (uid, name, { afterSeq, lastSeq, pageSize }) =>
       readDocuments(uid, (account) => {
-        const page = [];
+        const page: SyncDocument[] = [];
         for (let seq = afterSeq + 1; seq <= lastSeq && page.length < pageSize; seq += 1) {
-          const document = account.collections[name].get(account.idsBySeq[name].get(seq));
+          const document = account.collections[name].get(account.idsBySeq[name].get(seq) ?? '');
           if (document?.seq === seq) page.push(document);
         }
         return page;
       }),
     async runTransaction(uid, update) {
-      const [{ sequences }] = await readDocuments(uid, (account) => [account.counter]);
-      let write = { documents: [] };
+      const [sequences = INITIAL_SEQUENCES] = await readDocuments(uid, ({ counter }) => [
+        counter.sequences,
+      ]);
+      let write: Write | undefined;
       const result = await update({
         sequences,
         readDocuments: (name, ids) =>
@@ -115,29 +163,33 @@ function createMemorySyncRemote(server) {
   return remote;
 }
 
-function createCollectionMaps() {
-  return Object.fromEntries(Object.keys(INITIAL_SEQUENCES).map((name) => [name, new Map()]));
+function createCollectionMaps<Key, Value>(): CollectionMaps<Key, Value> {
+  return {
+    settings: new Map(),
+    lists: new Map(),
+    tasks: new Map(),
+    memory: new Map(),
+    reviews: new Map(),
+  };
 }
 
 /** An in-memory stand-in for Firestore. Call `createRemote()` once for each device. */
-export function createMemorySyncServer() {
-  const accounts = new Map();
-  const server = {
+export function createMemorySyncServer(): MemorySyncServer {
+  const accounts = new Map<string, Account>();
+  const server: MemorySyncServer = {
     now: TEST_NOW,
     refusedUids: new Set(),
-    /** A commit that writes one of these document ids is rejected. */
     rejectedIds: new Set(),
     createRemote: () => createMemorySyncRemote(server),
     getAccount(uid) {
-      if (!accounts.has(uid)) {
-        accounts.set(uid, {
-          counter: { sequences: INITIAL_SEQUENCES, pushedAt: null },
-          collections: createCollectionMaps(),
-          idsBySeq: createCollectionMaps(),
-          listeners: new Set(),
-        });
-      }
-      return accounts.get(uid);
+      const account: Account = accounts.get(uid) ?? {
+        counter: { sequences: INITIAL_SEQUENCES, pushedAt: null },
+        collections: createCollectionMaps(),
+        idsBySeq: createCollectionMaps(),
+        listeners: new Set(),
+      };
+      accounts.set(uid, account);
+      return account;
     },
   };
   return server;

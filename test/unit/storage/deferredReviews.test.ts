@@ -33,6 +33,13 @@ test('no review is offered before the reviews are loaded', () => {
   expect(selectOfferedPeriod(runtime.records.state.getState(), [PERIOD])).toBeUndefined();
 });
 
+test('a review is offered again after an erase', async () => {
+  await runtime.records.loadReviews();
+  await runtime.database.eraseAll();
+  addTasks(runtime, [{ title: 'Buy milk', source: 'typed', dueDate: PERIOD.periodStart }]);
+  expect(selectOfferedPeriod(runtime.records.state.getState(), [PERIOD])).toBe(PERIOD);
+});
+
 test('an unloaded review counts as unsynced', async () => {
   expect(await getSyncEngine(runtime).countUnsyncedRecords()).toBe(1);
 });

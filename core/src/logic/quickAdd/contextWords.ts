@@ -30,8 +30,11 @@ export const NEGATING_VERBS = createWordSet('stop quit avoid no never');
 
 /** After one of these, a month name can be a person: "call April first". */
 export const CONTACT_VERBS = createWordSet(
-  'ask call email give message owe phone ring tell text meet',
+  'ask call email give message owe phone ring tell text meet pay see visit pick',
 );
+
+/** After one of these, a name is a person or a venue: "lunch with Jo". */
+export const NAME_PREPOSITIONS = createWordSet('with w/ at to in for from and');
 
 /** These turn the weekday after them into a name: "Black Friday". */
 export const DAY_NAME_MODIFIERS = createWordSet(`

@@ -7,6 +7,7 @@ import {
   DESCRIPTION_MARKERS,
   GOAL_WORDS,
   MEDIA_VERBS,
+  NAME_PREPOSITIONS,
   NEGATING_VERBS,
   NUMBER_LABELS,
   PAST_VERBS,
@@ -32,6 +33,7 @@ type PhraseContext = {
 };
 
 const CALENDAR_NAME = new RegExp(`^(?:${WEEKDAY}|${MONTH})$`);
+const FULL_WEEKDAY = new RegExp(`^${WEEKDAY}(?<=day)s?$`);
 
 /** "Notes from Monday", "the 3pm", "decide on Friday", "photos taken on Sunday". */
 function isDescription({ phrase, tokens, words, previousWord }: PhraseContext): boolean {
@@ -67,6 +69,27 @@ function isKnownName(context: PhraseContext): boolean {
   return CONTACT_VERBS.has(previousWord) && /^(?:jan|april|may|june|august) 1st$/.test(words);
 }
 
+/** Whether the name before `phrase` is a person or a venue: "call Aunt Jo", "lunch at Rudy's". */
+function followsPersonOrVenue({ phrase, tokens }: PhraseContext): boolean {
+  let index = phrase.startIndex - 2;
+  while (index > 0 && (startsInUpperCase(tokens[index]) || getWord(tokens, index) === 'up'))
+    index -= 1;
+  const wordBeforeName = getWord(tokens, index);
+  return CONTACT_VERBS.has(wordBeforeName) || NAME_PREPOSITIONS.has(wordBeforeName);
+}
+
+/** "Plan Fish Friday", "cover Jo's Thursdays". A time after the weekday shows that it is a day. */
+function continuesNounPhrase(context: PhraseContext): boolean {
+  const { phrase, tokens, phraseTokens, words, previousWord } = context;
+  const precedesTime = /^(?:\d|at$|noon$)/.test(getWord(tokens, phrase.endIndex));
+  if (!FULL_WEEKDAY.test(words) || phrase.startIndex < 2 || precedesTime) return false;
+
+  const continuesName =
+    /^[A-Z][a-z]/.test(tokens[phrase.startIndex - 1]?.source ?? '') &&
+    startsInUpperCase(phraseTokens[0]);
+  return (continuesName || /['’]s$/.test(previousWord)) && !followsPersonOrVenue(context);
+}
+
 /** "Retake SAT", "Read USA Today", "Watch Gone in 60 Seconds", "Study Romans 8:15". */
 function isCapitalizedName(context: PhraseContext): boolean {
   const { phrase, tokens, phraseTokens, words, verb } = context;
@@ -82,14 +105,8 @@ function isCapitalizedName(context: PhraseContext): boolean {
     const isDeliberate = words.endsWith('ly') || tokens.some(({ source }) => /^[a-z]/.test(source));
     return MEDIA_VERBS.has(verb) || (followsProperNoun && isDeliberate);
   }
-  if (/^(?:[1-9]|1[0-2]):\d+$/.test(words)) {
-    const wordBeforeNoun = getWord(tokens, phrase.startIndex - 2);
-    return (
-      followsProperNoun &&
-      !CONTACT_VERBS.has(wordBeforeNoun) &&
-      !['with', 'w/', 'at', 'to'].includes(wordBeforeNoun)
-    );
-  }
+  if (/^(?:[1-9]|1[0-2]):\d+$/.test(words))
+    return followsProperNoun && !followsPersonOrVenue(context);
   return isPlainWeekday(context) && /(?:watch|read|stream)$/.test(verb);
 }
 
@@ -136,6 +153,7 @@ export function isPartOfTitle(phrase: Phrase, tokens: readonly Token[]): boolean
     isDescription,
     isObjectOfVerb,
     isKnownName,
+    continuesNounPhrase,
     isCapitalizedName,
     isQuantity,
     isInSubordinateClause,

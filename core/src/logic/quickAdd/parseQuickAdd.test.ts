@@ -23,13 +23,22 @@ describe('days and times', () => {
     ['Meet tomorrow at 10 Downing Street', 'Meet at 10 Downing Street', '2027-01-08', null],
     ['Essay Friday at midnight', 'Essay', '2027-01-08', '23:59'],
     ['Train at quarter to twelve pm', 'Train', '2027-01-07', '11:45'],
+    ['Call Aunt Jo Friday', 'Call Aunt Jo', '2027-01-08', null],
+    ['Pick up Sam Friday', 'Pick up Sam', '2027-01-08', null],
+    ["Dinner at Jo's Friday", "Dinner at Jo's", '2027-01-08', null],
+    ['Interview Lena Friday 3pm', 'Interview Lena', '2027-01-08', '15:00'],
     ['Workshop 11-1pm', 'Workshop', '2027-01-07', '11:00'],
   ])('"%s"', (text, title, dueDate, dueTime) => {
     expect(parseText(text)).toStrictEqual({ title, dueDate, dueTime, repeat: null });
   });
 
-  test('the locale decides the order of day and month', () => {
-    expect(parseText('Taxes due 3/4', { locale: 'en-GB' }).dueDate).toBe('2027-04-03');
+  test.each([
+    ['en-GB', '2027-04-03'],
+    ['de-DE', '2027-04-03'],
+    ['ar-EG', '2027-04-03'],
+    ['ja-JP', '2027-03-04'],
+  ])('the locale %s reads 3/4 as %s', (locale, expectedDay) => {
+    expect(parseText('Taxes due 3/4', { locale }).dueDate).toBe(expectedDay);
   });
 
   test('a time that has passed is tomorrow', () => {
@@ -99,6 +108,8 @@ test.each([
   'Party on Friday 13 January',
   'Call Tuesday or Wednesday',
   'Sunday lunch at 1',
+  'Plan Fish Friday',
+  "Cover Jo's Thursdays",
 ])('"%s" stays unchanged', (title) => {
   expect(parseText(title)).toStrictEqual({ title, dueDate: null, dueTime: null, repeat: null });
 });

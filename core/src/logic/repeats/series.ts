@@ -92,7 +92,9 @@ export function completeOccurrence(
   // A successor already exists if `task` was completed and reopened. Its edits are kept.
   const existing = findTask(successor.id);
   const hasEditedSuccessor =
-    existing && !existing.purged && existing.updatedAt > existing.createdAt;
+    existing &&
+    !existing.purged &&
+    (existing.status !== 'open' || existing.updatedAt > existing.createdAt);
   return hasEditedSuccessor ? [completedTask] : [successor, completedTask];
 }
 

@@ -161,7 +161,12 @@ export function createRecordRepository(database: LocalDatabase, device: Device):
   function clearMemory(): void {
     for (const table of [...Object.values(tables), historyTable]) table.clearBuckets();
     manifest.clear();
-    state.setState({ ...INITIAL_RECORD_STATE, loadStatus: 'ready', isHistoryLoaded: true });
+    state.setState({
+      ...INITIAL_RECORD_STATE,
+      loadStatus: 'ready',
+      isHistoryLoaded: true,
+      areReviewsLoaded: true,
+    });
   }
 
   database.subscribeToErase(clearMemory);

@@ -9,10 +9,10 @@ import { editTasks } from '../tasks/taskActions';
 function answerMovePrompt(
   runtime: Runtime,
   taskId: string,
-  edit: (task: Task, now: Timestamp) => Task,
+  editTask: (task: Task, now: Timestamp) => Task,
 ): Undo {
   return editTasks(runtime, [taskId], (task, now) => ({
-    ...edit(task, now),
+    ...editTask(task, now),
     movePromptAnswered: true,
   }));
 }

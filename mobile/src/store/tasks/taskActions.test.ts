@@ -98,3 +98,11 @@ test('Undo of a move keeps an edit made in between', () => {
     moveCount: 0,
   });
 });
+
+test('a completed successor stays completed even if its updatedAt equals its createdAt', () => {
+  completeTask(runtime, 'daily');
+  completeTask(runtime, 'daily_1');
+  reopenTask(runtime, 'daily');
+  completeTask(runtime, 'daily');
+  expect(findTask(runtime, 'daily_1').status).toBe('done');
+});

@@ -31,18 +31,18 @@ export function addTasks(runtime: Runtime, inputs: readonly TaskInput[]): Task[]
   return tasks;
 }
 
-/** Saves `edit` of each task as one change with one Undo. Unknown and purged ids are skipped. */
+/** Saves `editTask` of each task as one change with one Undo. Unknown and purged ids are skipped. */
 export function editTasks(
   runtime: Runtime,
   ids: readonly string[],
-  edit: (task: Task, now: Timestamp) => Task,
+  editTask: (task: Task, now: Timestamp) => Task,
 ): Undo {
   const now = runtime.services.device.getNow();
   const tasks = ids.flatMap((id) => {
     const task = findTask(runtime, id);
     if (!task || task.purged) return [];
 
-    const edited = edit(task, now);
+    const edited = editTask(task, now);
     const endsSeries =
       task.status === 'open' && (edited.deletedAt !== null || edited.repeat === null);
     if (!endsSeries) return [edited];
