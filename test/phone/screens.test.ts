@@ -1,9 +1,25 @@
+import { createReviewPeriod } from '@dayfern/core/logic/reviews/reviewPeriods';
+import { openReview } from '@dayfern/mobile/src/features/review/openReview';
+import {
+  addTasks,
+  completeTask,
+  moveTasksToDay,
+} from '@dayfern/mobile/src/store/tasks/taskActions';
+import { reviewStrings } from '@dayfern/mobile/src/strings/review';
 import { expect, jest, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { takeConsoleMessages } from './support/consoleMessages';
-import { addTask, launchApp, pressButton, pressControl } from './support/releaseApp';
+import {
+  addTask,
+  advanceTime,
+  getRuntime,
+  launchApp,
+  pressButton,
+  pressControl,
+} from './support/releaseApp';
 
 const THURSDAY_EVENING = new Date(2027, 0, 7, 19);
+const MONDAY = '2027-01-04';
 
 test.each([
   // The expected heading, the tab to start on, and the buttons to press.
@@ -48,4 +64,25 @@ test('a missing Firebase setting is named in the log, and the user gets a plain 
   expect(takeConsoleMessages()).toContainEqual(
     expect.stringContaining('Setting EXPO_PUBLIC_FIREBASE_API_KEY is missing'),
   );
+});
+
+test('a past review lists what was done, and no group taken from the current state', async () => {
+  jest.setSystemTime(THURSDAY_EVENING);
+  await launchApp();
+  await act(async () => {
+    const ids = ['completed', 'moved', 'open'];
+    addTasks(
+      getRuntime(),
+      ids.map((id) => ({ id, title: id, source: 'typed', dueDate: MONDAY })),
+    );
+    completeTask(getRuntime(), 'completed', Date.parse(`${MONDAY}T12:00`));
+    moveTasksToDay(getRuntime(), ['moved'], '2027-01-08');
+    openReview(createReviewPeriod('evening', MONDAY));
+  });
+  await advanceTime();
+
+  const shownHeadings = [reviewStrings.done, reviewStrings.moved, reviewStrings.stillOpen].filter(
+    (name) => screen.queryByRole('heading', { name }),
+  );
+  expect(shownHeadings).toEqual([reviewStrings.done]);
 });
