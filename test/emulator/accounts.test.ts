@@ -1,10 +1,12 @@
 import { COLLECTION_NAMES } from '@dayfern/core/domain/collections';
 import { DAY_MS } from '@dayfern/core/domain/time';
 import { purgeClosedAccounts } from '@dayfern/functions/src/account/accountDeletion';
+import { getCodeReference } from '@dayfern/functions/src/account/emailCodes';
+import { getEmailOwnerReference } from '@dayfern/functions/src/account/emailOwnership';
 import { decodeJwt } from 'jose';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createAccountServer } from '../support/accountServer';
-import { createUniqueEmail, listMails } from '../support/mailbox';
+import { createUniqueEmail, createWrongCode, listMails } from '../support/mailbox';
 
 let server, owner, guest, email, ownerDocument;
 
@@ -25,6 +27,17 @@ describe('sign-in', () => {
 
   test('no token is issued before the code is verified', async () => {
     await guest.requestCode(email);
+    await expect(guest.call('completeSignIn', { email })).rejects.toMatchObject({
+      code: 'codeExpired',
+    });
+  });
+
+  test('a verification of another address gives no token for this one', async () => {
+    const otherEmail = createUniqueEmail();
+    await guest.call('verifyCode', {
+      email: otherEmail,
+      code: await guest.requestCode(otherEmail),
+    });
     await expect(guest.call('completeSignIn', { email })).rejects.toMatchObject({
       code: 'codeExpired',
     });
@@ -60,6 +73,21 @@ describe('change of email', () => {
     expect((await guest.signIn(email)).reply.uid).toBe(guest.uid);
   });
 
+  test('an earlier verification of the previous address no longer reaches the account', async () => {
+    await guest.signIn(email);
+    await changeEmail();
+    expect((await guest.call('completeSignIn', { email })).reply.uid).toBe(guest.uid);
+  });
+
+  test('a wrong code leaves the address unchanged', async () => {
+    const newEmail = createUniqueEmail();
+    const code = createWrongCode(await owner.requestCode(newEmail));
+    await expect(owner.call('changeEmail', { email: newEmail, code })).rejects.toMatchObject({
+      code: 'wrongCode',
+    });
+    expect((await owner.readStatus()).email).toBe(email);
+  });
+
   test('the previous address is told', async () => {
     const newEmail = await changeEmail();
     expect((await listMails(email))[0].text).toContain(`now uses ${newEmail}`);
@@ -88,6 +116,19 @@ describe('deletion', () => {
     await expect(server.services.auth.getUser(owner.uid)).rejects.toMatchObject({
       code: 'auth/user-not-found',
     });
+  });
+
+  test('removes the documents that are keyed by the address', async () => {
+    const { firestore } = server.services;
+    const references = [
+      getEmailOwnerReference(firestore, email),
+      getCodeReference(firestore, owner.uid, email),
+    ];
+    const countDocuments = async () =>
+      (await firestore.getAll(...references)).filter((snapshot) => snapshot.exists).length;
+    expect(await countDocuments()).toBe(2);
+    await owner.call('deleteAccount');
+    expect(await countDocuments()).toBe(0);
   });
 
   test('an earlier token cannot re-create the account', async () => {

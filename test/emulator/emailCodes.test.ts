@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@dayfern/core/domain/time';
 import { LOOPBACK_HOST } from '@dayfern/dev/addresses';
-import { hashIdentifier } from '@dayfern/functions/src/account/hashIdentifier';
+import { hashIdentifier } from '@dayfern/functions/src/hashIdentifier';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';

@@ -6,6 +6,7 @@ import {
   getDeletionMarkers,
   toAccountStatus,
 } from './accountDocument';
+import { getCodeReference } from './emailCodes';
 import { getEmailOwnerReference } from './emailOwnership';
 
 /** After this one transaction, the rules and the callables refuse every token of `uid`. */
@@ -13,7 +14,10 @@ async function closeAccount({ firestore, getNow }: ServerServices, uid: string):
   await firestore.runTransaction(async (transaction) => {
     const account = await transaction.get(getAccountReference(firestore, uid));
     const { email } = toAccountStatus(account.data());
-    if (email !== null) transaction.delete(getEmailOwnerReference(firestore, email));
+    if (email !== null) {
+      transaction.delete(getEmailOwnerReference(firestore, email));
+      transaction.delete(getCodeReference(firestore, uid, email));
+    }
     setPurchaseOwners(transaction, account, null);
     transaction.delete(account.ref);
     transaction.set(getDeletionMarkerReference(firestore, uid), {

@@ -11,13 +11,14 @@ import {
   GrpcStatus,
   type DocumentReference,
   type DocumentSnapshot,
+  type Firestore,
 } from 'firebase-admin/firestore';
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import { readWithRateLimits, type RateLimit } from '../usage/rateLimit';
 import { buildCodeMail } from './accountMails';
 import type { AccountCallContext } from './accountServerServices';
-import { hashIdentifier } from './hashIdentifier';
+import { hashIdentifier } from '../hashIdentifier';
 
 const SALT_BYTES = 16;
 const HASH_BYTES = 32;
@@ -35,8 +36,12 @@ type CodeDocument = {
 const deriveKey = promisify<string, Buffer, number, Buffer>(scrypt);
 
 /** A code is valid only for the uid that requested it, so no other caller can use up its attempts. */
-function getCodeReference({ uid, services }: AccountCallContext, email: string): DocumentReference {
-  return services.firestore.collection('emailCodes').doc(hashIdentifier(uid, email));
+export function getCodeReference(
+  firestore: Firestore,
+  uid: string,
+  email: string,
+): DocumentReference {
+  return firestore.collection('emailCodes').doc(hashIdentifier(uid, email));
 }
 
 function listSendLimits(
@@ -53,19 +58,19 @@ function listSendLimits(
 
 async function storeCode(context: AccountCallContext, { email, code }: CodeRequest): Promise<void> {
   const { firestore, getNow } = context.services;
-  const reference = getCodeReference(context, email);
+  const reference = getCodeReference(firestore, context.uid, email);
   const salt = randomBytes(SALT_BYTES);
   const codeHash = await deriveKey(code, salt, HASH_BYTES);
 
   await firestore.runTransaction(async (transaction) => {
-    const { snapshots, incrementCounters } = await readWithRateLimits(
+    const { data, incrementCounters } = await readWithRateLimits(
       firestore,
       transaction,
       listSendLimits(context, email),
-      [reference],
+      reference,
     );
     const now = getNow();
-    const previous = snapshots[0]?.data() as CodeDocument | undefined;
+    const previous = data as CodeDocument | undefined;
     const elapsedSeconds = previous ? (now - previous.sentAt) / 1000 : Infinity;
     if (elapsedSeconds < RESEND_DELAY_SECONDS) {
       throw new CallError<AccountErrorCode>(
@@ -90,7 +95,7 @@ export async function sendCode(context: AccountCallContext, email: string): Prom
     await context.services.mailer.sendMail(buildCodeMail(email, code));
   } catch (error) {
     // An undelivered code must neither be accepted nor delay the next request.
-    await getCodeReference(context, email).delete();
+    await getCodeReference(context.services.firestore, context.uid, email).delete();
     throw error;
   }
 }
@@ -130,11 +135,11 @@ async function recordAttempt(
 
 /** Counts one attempt. The right code is invalidated, and marks `email` as verified for the caller. */
 export async function consumeCode(
-  context: AccountCallContext,
+  { uid, services }: AccountCallContext,
   { email, code }: CodeRequest,
 ): Promise<void> {
-  const reference = getCodeReference(context, email);
-  const now = context.services.getNow();
+  const reference = getCodeReference(services.firestore, uid, email);
+  const now = services.getNow();
   const { salt } = requireUsableCode(await reference.get(), now);
   const attempt = await recordAttempt(reference, await deriveKey(code, salt, HASH_BYTES), now);
   if (attempt.verifiedAt === null) {
@@ -145,12 +150,13 @@ export async function consumeCode(
 }
 
 export async function assertEmailVerified(
-  context: AccountCallContext,
+  { uid, services }: AccountCallContext,
   email: string,
 ): Promise<void> {
-  const stored = (await getCodeReference(context, email).get()).data() as CodeDocument | undefined;
+  const stored = (await getCodeReference(services.firestore, uid, email).get()).data() as
+    CodeDocument | undefined;
   const verifiedAt = stored?.verifiedAt ?? null;
-  if (verifiedAt === null || context.services.getNow() >= verifiedAt + VERIFICATION_LIFETIME_MS)
+  if (verifiedAt === null || services.getNow() >= verifiedAt + VERIFICATION_LIFETIME_MS)
     throw new CallError<AccountErrorCode>(
       'codeExpired',
       'The caller has no current verification of email',

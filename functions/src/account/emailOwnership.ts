@@ -4,7 +4,7 @@ import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/f
 import { transferPurchases } from '../billing/purchaseOwnership';
 import type { ServerServices } from '../serverServices';
 import { getAccountReference, toAccountStatus } from './accountDocument';
-import { hashIdentifier } from './hashIdentifier';
+import { hashIdentifier } from '../hashIdentifier';
 
 /** Holds the `uid` that owns `email`. One document per address makes ownership unique. */
 export function getEmailOwnerReference(firestore: Firestore, email: string): DocumentReference {

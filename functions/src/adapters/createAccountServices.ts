@@ -2,6 +2,7 @@ import { requireSetting } from '@dayfern/core/logic/requireSetting';
 import { GoogleAuth } from 'google-auth-library';
 import type { AccountServerServices } from '../account/accountServerServices';
 import type { ProductSettings } from '../billing/verifiedPurchase';
+import { readCountSetting } from '../readCountSetting';
 import { verifyAppStoreReceipt } from './appStoreReceipts';
 import { createServerServices } from './firebaseAdmin';
 import { verifyGooglePlayReceipt } from './googlePlayReceipts';
@@ -24,8 +25,11 @@ export function createAccountServices(): AccountServerServices {
   const googleAuth = new GoogleAuth({ scopes: GOOGLE_PLAY_SCOPE });
   return {
     ...createServerServices(),
-    dailyCodeLimitPerIp:
-      Number(process.env.CODE_DAILY_LIMIT_PER_IP) || DEFAULT_DAILY_CODE_LIMIT_PER_IP,
+    dailyCodeLimitPerIp: readCountSetting(
+      process.env,
+      'CODE_DAILY_LIMIT_PER_IP',
+      DEFAULT_DAILY_CODE_LIMIT_PER_IP,
+    ),
     mailer: createSmtpMailer(() => ({
       url: requireSetting('SMTP_URL', process.env.SMTP_URL),
       from: requireSetting('MAIL_FROM', process.env.MAIL_FROM),

@@ -1,7 +1,7 @@
 import { verifyReceiptCallable } from '@dayfern/core/ports/accountCallables';
 import { readOrCreateAccount } from '../account/accountDocument';
 import type { AccountCallContext } from '../account/accountServerServices';
-import { hashIdentifier } from '../account/hashIdentifier';
+import { hashIdentifier } from '../hashIdentifier';
 import { defineHandler } from '../callable/runHandler';
 import { recordPurchase } from './purchaseOwnership';
 

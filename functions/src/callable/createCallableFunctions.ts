@@ -1,18 +1,16 @@
 import { memoizeLatest } from '@dayfern/core/logic/memoize';
 import { CallError } from '@dayfern/core/ports/callable';
 import {
-  HttpsError,
   onCall,
   type CallableOptions,
   type CallableRequest,
-  type FunctionsErrorCode,
   type HttpsFunction,
 } from 'firebase-functions/https';
-import * as logger from 'firebase-functions/logger';
 import type { ServerServices } from '../serverServices';
 import { getCallerAddress } from './callerAddress';
 import { isDecodable } from './isDecodable';
 import { runHandler, type Handler, type IncomingCall } from './runHandler';
+import { toHttpsError } from './toHttpsError';
 
 // Well above the model timeout: a function killed at this limit cannot refund the use.
 const FUNCTION_TIMEOUT_SECONDS = 120;
@@ -21,20 +19,6 @@ const LARGE_REQUEST_BYTES = 2 ** 20;
 // By default one instance serves 80 requests in 256 MiB, which a few recordings would exhaust.
 const LARGE_REQUEST_OPTIONS: CallableOptions = { memory: '1GiB', concurrency: 10 };
 
-const STATUS_BY_ERROR_CODE: Record<string, FunctionsErrorCode> = {
-  unauthenticated: 'unauthenticated',
-  accountDeleted: 'permission-denied',
-  invalidRequest: 'invalid-argument',
-  requestTooLarge: 'invalid-argument',
-  rateLimited: 'resource-exhausted',
-  dailyLimitReached: 'resource-exhausted',
-  plusRequired: 'permission-denied',
-  internal: 'internal',
-};
-
-/** Failures that the operator can act on. Their messages contain no user text. */
-const LOGGED_ERROR_CODES = ['notConfigured', 'modelFailed', 'serviceBusy', 'timeout'];
-
 function toIncomingCall({ auth, data, rawRequest }: CallableRequest): IncomingCall {
   return {
     uid: auth?.uid,
@@ -42,25 +26,6 @@ function toIncomingCall({ auth, data, rawRequest }: CallableRequest): IncomingCa
     data,
     byteCount: rawRequest.rawBody.length,
   };
-}
-
-/** An error message can quote user text, so only the error's name and stack frames are logged. */
-function logUnexpectedError(functionName: string, error: unknown): void {
-  const { name, stack = '' } = error instanceof Error ? error : new Error();
-  const stackFrames = stack.split('\n').filter((line) => line.startsWith('    at '));
-  logger.error(`${functionName} failed with ${name}`, { stackFrames });
-}
-
-function toHttpsError(functionName: string, error: unknown): HttpsError {
-  if (!(error instanceof CallError)) {
-    logUnexpectedError(functionName, error);
-    return new HttpsError('internal', `${functionName} failed`, { code: 'internal' });
-  }
-  if (LOGGED_ERROR_CODES.includes(error.code)) logger.warn(`${functionName}: ${error.message}`);
-  return new HttpsError(STATUS_BY_ERROR_CODE[error.code] ?? 'failed-precondition', error.message, {
-    ...error.details,
-    code: error.code,
-  });
 }
 
 function refuseUndecodableRequests(

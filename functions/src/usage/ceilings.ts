@@ -1,24 +1,11 @@
 import { DAY_MS } from '@dayfern/core/domain/time';
-import { CallError } from '@dayfern/core/ports/callable';
+import { readCountSetting } from '../readCountSetting';
 import type { RateLimit } from './rateLimit';
 
 /** Companion requests in 24 hours. Plan limits alone bound nothing: a reinstall is a new guest. */
 export type Ceilings = { perIpAddress: number; total: number };
 
 const DEFAULT_CEILINGS: Ceilings = { perIpAddress: 1000, total: 100_000 };
-
-function readCountSetting(
-  settings: NodeJS.Dict<string>,
-  name: string,
-  defaultCount: number,
-): number {
-  const value = settings[name];
-  if (!value) return defaultCount;
-  if (!/^\d{1,12}$/.test(value)) {
-    throw new CallError('notConfigured', `Setting ${name} is "${value}"; expected a whole number`);
-  }
-  return Number(value);
-}
 
 export function readCeilings(settings: NodeJS.Dict<string>, defaults = DEFAULT_CEILINGS): Ceilings {
   return {
@@ -29,9 +16,9 @@ export function readCeilings(settings: NodeJS.Dict<string>, defaults = DEFAULT_C
 
 export function toRateLimits(ceilings: Ceilings, ipAddress: string): RateLimit[] {
   return [
-    { key: `companion:ip:${ipAddress}`, maxCount: ceilings.perIpAddress, windowMs: DAY_MS },
+    { key: `companion/ip/${ipAddress}`, maxCount: ceilings.perIpAddress, windowMs: DAY_MS },
     {
-      key: 'companion:total',
+      key: 'companion/total',
       maxCount: ceilings.total,
       windowMs: DAY_MS,
       errorCode: 'serviceBusy',

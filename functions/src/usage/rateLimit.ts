@@ -1,13 +1,15 @@
 import type { Timestamp } from '@dayfern/core/domain/time';
 import { CallError } from '@dayfern/core/ports/callable';
 import type {
+  DocumentData,
   DocumentReference,
   DocumentSnapshot,
   Firestore,
   Timestamp as FirestoreTimestamp,
   Transaction,
 } from 'firebase-admin/firestore';
-import { createHash, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
+import { hashIdentifier } from '../hashIdentifier';
 
 // A larger limit is divided among shards, so that no document gets more writes in one window.
 const MAX_COUNT_PER_SHARD = 1000;
@@ -29,9 +31,7 @@ type Shard = { limit: RateLimit; reference: DocumentReference; maxCount: number 
 
 function pickShard(firestore: Firestore, limit: RateLimit): Shard {
   const shardCount = Math.max(1, Math.ceil(limit.maxCount / MAX_COUNT_PER_SHARD));
-  const documentId = createHash('sha256')
-    .update(`${randomInt(shardCount)}:${limit.key}`)
-    .digest('hex');
+  const documentId = hashIdentifier(limit.key, String(randomInt(shardCount)));
   return {
     limit,
     reference: firestore.collection('rateLimits').doc(documentId),
@@ -60,36 +60,26 @@ function incrementShard(
 }
 
 /**
- * Reads the counters of `limits` and the caller's own `references` in one round trip.
+ * Reads the counters of `limits` and the document at `reference` in one round trip.
  * `incrementCounters` then counts one event against each limit, or throws if one is exhausted.
  */
 export async function readWithRateLimits(
   firestore: Firestore,
   transaction: Transaction,
   limits: readonly RateLimit[],
-  references: readonly DocumentReference[] = [],
-): Promise<{ snapshots: DocumentSnapshot[]; incrementCounters(now: Timestamp): void }> {
+  reference: DocumentReference,
+): Promise<{ data: DocumentData | undefined; incrementCounters(now: Timestamp): void }> {
   const shards = limits.map((limit) => pickShard(firestore, limit));
-  const snapshots = await transaction.getAll(
+  const [snapshot, ...counterSnapshots] = await transaction.getAll(
+    reference,
     ...shards.map((shard) => shard.reference),
-    ...references,
   );
   return {
-    snapshots: snapshots.slice(shards.length),
+    data: snapshot?.data(),
     incrementCounters(now) {
-      shards.forEach((shard, index) => incrementShard(transaction, shard, snapshots[index], now));
+      shards.forEach((shard, index) =>
+        incrementShard(transaction, shard, counterSnapshots[index], now),
+      );
     },
   };
-}
-
-/** Counts one event against all of `limits`, or against none if one of them is exhausted. */
-export async function consumeRateLimits(
-  firestore: Firestore,
-  limits: readonly RateLimit[],
-  now: Timestamp,
-): Promise<void> {
-  await firestore.runTransaction(async (transaction) => {
-    const { incrementCounters } = await readWithRateLimits(firestore, transaction, limits);
-    incrementCounters(now);
-  });
 }

@@ -32,13 +32,12 @@ function updateUsage(
 
   /** Resolves to null if the account document does not exist. */
   async function applyUpdate(transaction: Transaction): Promise<AccountStatus | null> {
-    const { snapshots, incrementCounters } = await readWithRateLimits(
+    const { data: accountData, incrementCounters } = await readWithRateLimits(
       firestore,
       transaction,
       rateLimits,
-      [reference],
+      reference,
     );
-    const accountData = snapshots[0]?.data();
     if (!accountData) return null;
 
     const storedUsage = {
