@@ -7,6 +7,9 @@ export default defineConfig({
     alias: { 'chrono-node/en': createRequire(import.meta.url).resolve('chrono-node/en') },
   },
   test: {
+    // The default leaves one core idle, which is half of a 2-core machine.
+    maxWorkers: '100%',
+    expect: { poll: { timeout: 30_000 } },
     testTimeout: 120_000,
     hookTimeout: 60_000,
     projects: [

@@ -3,6 +3,7 @@ import {
   requireChromiumPath,
   requireEmulatorPrerequisites,
 } from '@dayfern/dev/scripts/prerequisites';
+import { requireFreePorts } from '@dayfern/dev/scripts/requireFreePorts';
 import { createShutdown } from '@dayfern/dev/scripts/shutdown';
 import { serveWebBuild } from '@dayfern/dev/server/serveWebBuild';
 import { startEmulators } from '@dayfern/dev/server/startEmulators';
@@ -17,6 +18,7 @@ import { EMULATOR_ENVIRONMENT, ports } from './support/testAddresses';
 delete process.env.MODEL_URL;
 
 const shutdown = createShutdown();
+const { app: appPort, ...backendPorts } = ports;
 
 const startBackend = memoizeAsync(async () => {
   const options = {
@@ -24,6 +26,7 @@ const startBackend = memoizeAsync(async () => {
     dataDirectory: path.join(CACHE_DIRECTORY, 'test-backend'),
     persistsData: false,
   };
+  await requireFreePorts(backendPorts);
   await rm(options.dataDirectory, { recursive: true, force: true });
   shutdown.register(await startToolsServer(options, () => 'Ready.'));
   const emulators = await startEmulators(options);
@@ -32,7 +35,8 @@ const startBackend = memoizeAsync(async () => {
 });
 
 async function serveApp() {
-  shutdown.register(await serveWebBuild(DEV_DIRECTORY, ports.app));
+  await requireFreePorts({ app: appPort });
+  shutdown.register(await serveWebBuild(DEV_DIRECTORY, appPort));
 }
 
 const VITEST = ['vitest', 'run'];
@@ -68,19 +72,45 @@ async function runSuite(suiteName, runnerArguments) {
   });
 }
 
-/** Usage: `npm test`, or `npm test -- <suite> [arguments for its runner]`. */
-async function runTests([suiteName, ...runnerArguments]) {
-  if (suiteName) return runSuite(suiteName, runnerArguments);
+/** Resolves with whether the suite passed, so that a failure does not skip the later suites. */
+async function getSuiteResult(suiteName, runnerArguments) {
+  const startTime = performance.now();
+  const hasPassed = await runSuite(suiteName, runnerArguments).then(
+    () => true,
+    (error) => {
+      console.error(error.shortMessage ?? error.message);
+      return false;
+    },
+  );
+  return {
+    suiteName,
+    hasPassed,
+    durationSeconds: Math.round((performance.now() - startTime) / 1000),
+  };
+}
 
-  requireEmulatorPrerequisites();
-  requireChromiumPath();
-  for (const name of DEFAULT_SUITE_NAMES) await runSuite(name, []);
+/** Usage: `npm test`, or `npm test -- <suite> [arguments for its runner]`. */
+async function runTests([selectedSuiteName, ...runnerArguments]) {
+  if (!selectedSuiteName) {
+    requireEmulatorPrerequisites();
+    requireChromiumPath();
+  }
+
+  const results = [];
+  for (const suiteName of selectedSuiteName ? [selectedSuiteName] : DEFAULT_SUITE_NAMES) {
+    if (shutdown.hasStarted()) return false;
+    results.push(await getSuiteResult(suiteName, runnerArguments));
+  }
+
+  for (const { suiteName, hasPassed, durationSeconds } of results)
+    console.log(`${suiteName}: ${hasPassed ? 'passed' : 'FAILED'} in ${durationSeconds} s`);
+  return results.every((result) => result.hasPassed);
 }
 
 runTests(process.argv.slice(2)).then(
-  () => shutdown.exit(0),
+  (hasPassed) => shutdown.exit(hasPassed ? 0 : 1),
   (error) => {
-    console.error(error.shortMessage ?? error.message);
+    console.error(error.message);
     return shutdown.exit(1);
   },
 );

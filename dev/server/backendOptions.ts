@@ -1,4 +1,3 @@
-import type { Router } from 'express';
 import type { Ports } from '../addresses';
 
 export type BackendOptions = {
@@ -12,6 +11,3 @@ export type BackendOptions = {
 };
 
 export type StopService = () => Promise<void>;
-
-/** A stand-in that runs beside the emulators and adds routes to the tools server. */
-export type ToolService = { router: Router; stop?: StopService };

@@ -1,5 +1,7 @@
 import { execa } from 'execa';
 import { createWriteStream, existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
@@ -16,9 +18,9 @@ import {
 const EXPORT_DIRECTORY = 'emulator-export';
 const READY_LINE = 'All emulators ready';
 /** The CLI's own errors, and what a function writes to its console. */
-const FORWARDED_LINE = /^(Error:|⬢ +functions|> (?!.*"severity":"DEBUG"))/;
+const FORWARDED_LINE = /^(Error:|⬢ +functions|⚠ +Automatic export|> (?!.*"severity":"DEBUG"))/;
 
-export type Emulators = { ready: Promise<void>; stop: StopService };
+type Emulators = { ready: Promise<void>; exited: Promise<unknown>; stop: StopService };
 
 function listPersistenceArguments({ dataDirectory, persistsData }: BackendOptions): string[] {
   if (!persistsData) return [];
@@ -36,6 +38,9 @@ export async function startEmulators(options: BackendOptions): Promise<Emulators
   requireEmulatorPrerequisites();
   await writeEmulatorProject(options);
   const stopBundler = await watchFunctionsBundle(options);
+  // The CLI finds the emulators to export through a file in the temporary directory, which it names
+  // by project alone. A shared one would make `npm run dev` lose its data when tests run beside it.
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'dayfern-'));
 
   const subprocess = execa(
     'firebase',
@@ -52,6 +57,8 @@ export async function startEmulators(options: BackendOptions): Promise<Emulators
       env: {
         ...OFFLINE_ENVIRONMENT,
         XDG_CONFIG_HOME: path.join(dataDirectory, CLI_CONFIG_DIRECTORY),
+        TMPDIR: temporaryDirectory,
+        TEMP: temporaryDirectory,
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         DAYFERN_PORT: String(ports.app),
         DAYFERN_DATA_DIRECTORY: dataDirectory,
@@ -81,10 +88,12 @@ export async function startEmulators(options: BackendOptions): Promise<Emulators
 
   return {
     ready,
+    exited: subprocess,
     async stop() {
       subprocess.kill('SIGINT');
       await subprocess;
       await stopBundler();
+      await rm(temporaryDirectory, { recursive: true, force: true });
     },
   };
 }
