@@ -1,11 +1,15 @@
 import { INITIAL_SEQUENCES } from '@dayfern/core/ports/syncRemote';
 import { FirebaseError } from 'firebase/app';
-import { runTransaction } from 'firebase/firestore';
+import { runTransaction, setLogLevel } from 'firebase/firestore';
 import { afterEach, expect, test, vi } from 'vitest';
 import { createSyncRemote } from './syncRemote';
 
 // These cases depend on timing that the emulator tests cannot control.
-vi.mock('firebase/firestore', () => ({ doc: vi.fn(), runTransaction: vi.fn() }));
+vi.mock('firebase/firestore', () => ({
+  doc: vi.fn(),
+  runTransaction: vi.fn(),
+  setLogLevel: vi.fn(),
+}));
 
 const remote = createSyncRemote(() => ({}));
 
@@ -36,6 +40,14 @@ test('a denied commit is a rejected write when the counter has not moved', async
   mockNextTransaction({ taskSequence: 1, isCommitDenied: true });
 
   await expect(readTaskSequence()).rejects.toMatchObject({ code: 'writeRejected' });
+});
+
+test('the SDK warnings that hold task text are off before a request', async () => {
+  mockNextTransaction({ taskSequence: 1, isCommitDenied: false });
+  await readTaskSequence();
+
+  expect(setLogLevel).toHaveBeenCalledWith('error');
+  expect(setLogLevel).toHaveBeenCalledBefore(runTransaction);
 });
 
 test('a stalled request fails as offline', async () => {

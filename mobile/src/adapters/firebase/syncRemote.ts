@@ -19,6 +19,7 @@ import {
   query,
   runTransaction,
   serverTimestamp,
+  setLogLevel,
   where,
   type DocumentReference,
   type DocumentSnapshot,
@@ -61,7 +62,13 @@ function toSyncCounter(snapshot: DocumentSnapshot): SyncCounter {
   return { sequences, pushedAt: pushedAt?.toMillis() ?? null };
 }
 
-export function createSyncRemote(getFirestore: () => Firestore): SyncRemote {
+export function createSyncRemote(openFirestore: () => Firestore): SyncRemote {
+  function getFirestore(): Firestore {
+    // The SDK's warning about a failed request includes the request, with task titles and notes.
+    setLogLevel('error');
+    return openFirestore();
+  }
+
   function getCounterReference(uid: string): DocumentReference {
     return doc(getFirestore(), 'users', uid, 'sync', 'counter');
   }

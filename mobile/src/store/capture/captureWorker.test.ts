@@ -9,6 +9,7 @@ import {
 } from '@dayfern/test/support/captureRuntime';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { getCompanionConsent } from '../companion/consent';
+import { getSyncEngine } from '../sync/syncEngine';
 import { listUnfinishedJobs } from './captureJobs';
 import { startCaptureWorker } from './captureWorker';
 import { retryCaptureJob } from './processCaptureJob';
@@ -39,6 +40,19 @@ test('a job that was offline for an hour is sent within 15 s of reconnecting', a
   backend.isOnline = true;
 
   await expectJobsAfter(15_000, runtime, [{ status: 'review' }]);
+});
+
+test('an offline job is sent as soon as sync reconnects', async () => {
+  const { runtime, backend } = await startWorker();
+  backend.isOnline = false;
+  getSyncEngine(runtime).state.setState({ status: 'offline' });
+  await addVoiceJob(runtime);
+  await expectJobsAfter(0, runtime, [{ error: 'offline' }]);
+
+  backend.isOnline = true;
+  getSyncEngine(runtime).state.setState({ status: 'synced' });
+
+  await expectJobsAfter(0, runtime, [{ status: 'review' }]);
 });
 
 test('a job is sent once consent is given', async () => {

@@ -6,6 +6,7 @@ import { getServerStateCache } from '../account/serverClient';
 import { getCompanionConsent } from '../companion/consent';
 import type { Runtime } from '../runtime';
 import { createBackoffRetry, createSerialJob } from '../scheduling';
+import { getSyncEngine } from '../sync/syncEngine';
 import {
   deleteOrphanedFiles,
   getCaptureJobs,
@@ -72,6 +73,9 @@ export function startCaptureWorker(runtime: Runtime): Unsubscribe {
     getCompanionConsent(runtime).state.subscribe(recheckWaitingJobs),
     runtime.clock.state.subscribe(recheckWaitingJobs),
     runtime.services.device.subscribeToResume(requestRun),
+    getSyncEngine(runtime).state.subscribe(({ status }, previous) => {
+      if (previous.status === 'offline' && status === 'synced') requestRun();
+    }),
     runtime.database.subscribeToErase(() => deleteOrphanedFiles(runtime)),
   ];
   requestRun();
