@@ -83,7 +83,7 @@ test.describe('while offline', () => {
 
   test('swiping the sheet away keeps the recording', async ({ page }) => {
     await getButton(page, 'Stop recording').click();
-    await expect(page.getByText('Lisa needs a connection')).toBeVisible();
+    await expect(getSheet(page).getByText('Lisa needs a connection')).toBeVisible();
     const from = await getCenter(page.getByRole('heading', { name: 'Voice note' }));
     await dragByTouch(page, from, { x: from.x, y: from.y + 150 });
     await expect(getButton(page, 'Voice note, Lisa needs a connection')).toBeVisible();

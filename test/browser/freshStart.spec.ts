@@ -11,6 +11,7 @@ import {
   THURSDAY_MORNING,
 } from './support/app';
 import { test } from './support/fixtures';
+import { toggleSetting } from './support/lisa';
 
 const TITLES = ['Bank', 'Bike', 'Boiler', 'Books', 'Dentist', 'Garden', 'Taxes'];
 
@@ -42,4 +43,15 @@ test('a dismissed offer does not return the next day', async ({ page }) => {
   await page.clock.fastForward('24:00:00');
   await expect(page.getByText('Saturday, January 9')).toBeVisible();
   await expect(getButton(page, 'Fresh start')).toBeHidden();
+});
+
+test('the offer waits while Today offers a review', async ({ page }) => {
+  await toggleSetting(page, 'Proactive reminders');
+  await page.clock.fastForward('10:00:00');
+  await expect(getButton(page, 'Look back')).toBeVisible();
+  await expect(getButton(page, 'Fresh start')).toBeHidden();
+
+  await getButton(page, 'Dismiss review').click();
+
+  await expect(getButton(page, 'Fresh start')).toBeVisible();
 });

@@ -56,7 +56,7 @@ test('a screenshot shared without a connection stays queued', async ({ page, con
   await buyPlus(app);
   await context.setOffline(true);
   await shareScreenshot(panel);
-  await expect(getSheet(app)).toContainText('Lisa will carry on when you are back online.');
+  await expect(getSheet(app)).toContainText('Lisa carries on when you are back online.');
 });
 
 test('acceptance 12: the Add task shortcut puts the task in the Inbox', async ({ page }) => {

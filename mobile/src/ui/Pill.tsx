@@ -82,7 +82,12 @@ export function PillRadioGroup<Value>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { maxWidth: '100%', flexShrink: 1, borderRadius: radii.full },
+  target: {
+    maxWidth: '100%',
+    flexShrink: 1,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.full,
+  },
   pill: {
     minHeight: sizes.pill,
     flexDirection: 'row',

@@ -17,7 +17,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FormRow, type RowContentProps } from '../../ui/FormCard';
 import { chooseOption } from '../../ui/sheet/chooseOption';
-import { openCaptureReview, useOpenJobIds } from './openCaptureReview';
+import { openCaptureReview } from './openCaptureReview';
 
 const KIND_ICONS = { voice: Mic, image: ImageIcon, text: FileText };
 
@@ -76,10 +76,9 @@ function SummaryRow({ jobs }: { jobs: readonly CaptureJob[] }): ReactNode {
 /** One row on Today, however many jobs there are. */
 export function CaptureJobsCard(): ReactNode {
   const runtime = useRuntime();
-  const openJobIds = useOpenJobIds();
   const jobs = useStore(
     getCaptureJobs(runtime).state,
-    useShallow(() => listUnfinishedJobs(runtime).filter((job) => !openJobIds.includes(job.id))),
+    useShallow(() => listUnfinishedJobs(runtime)),
   );
   const [firstJob] = jobs;
   if (!firstJob) return null;

@@ -1,6 +1,6 @@
 import type { CaptureJob } from '@dayfern/core/domain/captureJob';
 import { useEffect, useState, type ReactNode } from 'react';
-import { create, useStore } from 'zustand';
+import { useStore } from 'zustand';
 import {
   findUnfinishedJob,
   finishCaptureJob,
@@ -15,7 +15,7 @@ import { CandidateList, SaveCandidatesButton } from './CandidateList';
 import { JobActions, JobStatus } from './JobStatus';
 
 /** The ids of the jobs that a Capture review is showing. */
-export const useOpenJobIds = create<readonly string[]>(() => []);
+const openJobIds = new Set<string>();
 
 /** Closes the sheet when the job finishes, and keeps its last state while the sheet slides out. */
 function useReviewedJob(initialJob: CaptureJob): CaptureJob {
@@ -59,9 +59,9 @@ function CaptureReviewSheet({ initialJob }: { initialJob: CaptureJob }): ReactNo
 /** Shows a job in any status. Closing the sheet keeps the job with the user's edits. */
 export async function openCaptureReview(runtime: Runtime, jobId: string): Promise<void> {
   const job = findUnfinishedJob(runtime, jobId);
-  if (!job || useOpenJobIds.getState().includes(jobId)) return;
+  if (!job || openJobIds.has(jobId)) return;
 
-  useOpenJobIds.setState((jobIds) => [...jobIds, jobId], true);
+  openJobIds.add(jobId);
   await openSheet(<CaptureReviewSheet initialJob={job} />);
-  useOpenJobIds.setState((jobIds) => jobIds.filter((id) => id !== jobId), true);
+  openJobIds.delete(jobId);
 }

@@ -92,6 +92,8 @@ export function ChatThread({ request, onRetry }: Props): ReactNode {
       onEndReached={history.loadOlderMessages}
       onEndReachedThreshold={1}
       windowSize={5}
+      // Android's default clipping is unreliable with the transform of an inverted list.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

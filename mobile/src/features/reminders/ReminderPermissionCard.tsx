@@ -16,7 +16,7 @@ const getCardDismissal = definePerRuntime(({ database }) =>
 );
 
 /** Reminders that arrive by sync or import pass no permission prompt, so Today points them out. */
-export function ReminderPermissionCard({ fallback }: { fallback?: ReactNode }): ReactNode {
+export function ReminderPermissionCard({ fallback }: { fallback: ReactNode }): ReactNode {
   const runtime = useRuntime();
   const { permission } = useNotificationPermission();
   const hasUpcomingReminders = useStore(

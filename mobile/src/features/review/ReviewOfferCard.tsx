@@ -16,7 +16,7 @@ import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { openReview } from './openReview';
 
-export function ReviewOfferCard({ fallback }: { fallback?: ReactNode }): ReactNode {
+export function ReviewOfferCard({ fallback }: { fallback: ReactNode }): ReactNode {
   const runtime = useRuntime();
   const settings = useSettings();
   const isPlus = useHasPlus();

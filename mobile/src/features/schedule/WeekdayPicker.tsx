@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDateFormatter } from '../../store/hooks';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, radii, spacing } from '../../ui/theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
@@ -29,7 +29,13 @@ export function WeekdayPicker({ value, onChange }: Props): ReactNode {
             }
             style={[styles.weekday, isChecked && styles.checked]}
           >
-            <Text variant="pill" color={isChecked ? 'onAccent' : 'accent'} isCentered>
+            <Text
+              variant="pill"
+              color={isChecked ? 'onAccent' : 'accent'}
+              isCentered
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {label}
             </Text>
           </Touchable>
@@ -41,10 +47,9 @@ export function WeekdayPicker({ value, onChange }: Props): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   // Seven touch targets fit a window 320 wide only by extending into the gutters.
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -(spacing.xs + spacing.xxs) },
+  row: { flexDirection: 'row', marginHorizontal: -(spacing.xs + spacing.xxs) },
   weekday: {
-    flexGrow: 1,
-    paddingHorizontal: spacing.xxs,
+    flex: 1,
     borderRadius: radii.full,
     borderWidth: spacing.xs,
     borderColor: colors.canvas,

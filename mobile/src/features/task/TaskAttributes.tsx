@@ -66,7 +66,13 @@ export function useTaskAttributes(task: Task, implied?: ImpliedAttribute): TaskA
   return [...attributes, ...listAttributes];
 }
 
-export function TaskAttributes({ attributes }: { attributes: TaskAttribute[] }): ReactNode {
+export function TaskAttributes({
+  attributes,
+  isCompact,
+}: {
+  attributes: TaskAttribute[];
+  isCompact?: boolean;
+}): ReactNode {
   if (attributes.length === 0) return null;
   return (
     <View style={styles.line}>
@@ -77,6 +83,7 @@ export function TaskAttributes({ attributes }: { attributes: TaskAttribute[] }):
           <Text
             variant="meta"
             color={attribute.isOverdue ? 'earlier' : 'muted'}
+            numberOfLines={isCompact ? 1 : undefined}
             style={styles.text}
           >
             {attribute.text}

@@ -11,15 +11,17 @@ import { TaskAttributes, useTaskAttributes, type ImpliedAttribute } from './Task
 import { deleteTaskWithUndo } from './taskFeedback';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: commonStrings.delete }];
+const COMPACT_LINE_COUNT = 4;
 
-type Props = { task: Task; implied?: ImpliedAttribute; titleVariant?: 'task' | 'body' };
+type Props = {
+  task: Task;
+  implied?: ImpliedAttribute;
+  /** For a narrow column: smaller and truncated text. */
+  isCompact?: boolean;
+};
 
 /** The title and attributes of a task. Pressing it opens Task detail. */
-export const TaskBody = memo(function TaskBody({
-  task,
-  implied,
-  titleVariant = 'task',
-}: Props): ReactNode {
+export const TaskBody = memo(function TaskBody({ task, implied, isCompact }: Props): ReactNode {
   const runtime = useRuntime();
   const attributes = useTaskAttributes(task, implied);
 
@@ -33,10 +35,14 @@ export const TaskBody = memo(function TaskBody({
       }}
       style={styles.body}
     >
-      <Text variant={titleVariant} color={task.status === 'open' ? 'ink' : 'muted'}>
+      <Text
+        variant={isCompact ? 'body' : 'task'}
+        numberOfLines={isCompact ? COMPACT_LINE_COUNT : undefined}
+        color={task.status === 'open' ? 'ink' : 'muted'}
+      >
         {task.title}
       </Text>
-      <TaskAttributes attributes={attributes} />
+      <TaskAttributes attributes={attributes} isCompact={isCompact} />
     </Touchable>
   );
 });

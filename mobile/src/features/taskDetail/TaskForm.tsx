@@ -25,6 +25,7 @@ import { useCloseSheet } from '../../ui/sheet/sheetStore';
 import { TextField } from '../../ui/TextField';
 import { spacing, typography } from '../../ui/theme';
 import { showUndoToast } from '../../ui/toast/toastStore';
+import { useTextFieldProps } from '../../ui/useTextFieldProps';
 import { WrappingTextField } from '../../ui/WrappingTextField';
 import { deleteTaskWithUndo, describeTaskLocation } from '../task/taskFeedback';
 import { ScheduleCard } from './ScheduleCard';
@@ -47,6 +48,8 @@ export function TaskForm({ task }: { task: Task }): ReactNode {
     resolver: valibotResolver(taskDraftSchema),
     mode: 'onChange',
   });
+  const titleField = useTextFieldProps(control, 'title');
+  const notesField = useTextFieldProps(control, 'notes');
   const cancelEditing = useGuardedClose(formState.isDirty);
   const { repeat } = useWatch({ control, name: 'schedule' });
 
@@ -76,36 +79,18 @@ export function TaskForm({ task }: { task: Task }): ReactNode {
       action={{ label: commonStrings.save, onPress: handleSubmit(saveTask) }}
     >
       <Card style={styles.textCard}>
-        <Controller
-          control={control}
-          name="title"
-          render={({ field, fieldState }) => (
-            <WrappingTextField
-              ref={field.ref}
-              label={taskDetailStrings.titleField}
-              value={field.value}
-              onChangeText={field.onChange}
-              error={fieldState.error?.message}
-              style={styles.title}
-            />
-          )}
+        <WrappingTextField
+          {...titleField}
+          label={taskDetailStrings.titleField}
+          style={styles.title}
         />
-        <Controller
-          control={control}
-          name="notes"
-          render={({ field, fieldState }) => (
-            <TextField
-              ref={field.ref}
-              variant="bare"
-              multiline
-              scrollEnabled={false}
-              label={taskDetailStrings.notesField}
-              value={field.value}
-              onChangeText={field.onChange}
-              error={fieldState.error?.message}
-              style={styles.notes}
-            />
-          )}
+        <TextField
+          {...notesField}
+          variant="bare"
+          multiline
+          scrollEnabled={false}
+          label={taskDetailStrings.notesField}
+          style={styles.notes}
         />
       </Card>
       <ScheduleCard control={control} />

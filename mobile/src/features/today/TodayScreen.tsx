@@ -25,9 +25,7 @@ import { ReorderableTaskList } from './ReorderableTaskList';
 
 const AccountNotice = createDeferredComponent((modules) => modules.AccountNotice);
 const CaptureJobsCard = createDeferredComponent((modules) => modules.CaptureJobsCard);
-const FreshStartCard = createDeferredComponent((modules) => modules.FreshStartCard);
-const ReminderPermissionCard = createDeferredComponent((modules) => modules.ReminderPermissionCard);
-const ReviewOfferCard = createDeferredComponent((modules) => modules.ReviewOfferCard);
+const OfferCard = createDeferredComponent((modules) => modules.OfferCard);
 const SuggestOrderPill = createDeferredComponent((modules) => modules.SuggestOrderPill);
 const SyncNotice = createDeferredComponent((modules) => modules.SyncNotice);
 
@@ -38,10 +36,8 @@ function ListHeader({ openTaskIds }: { openTaskIds: readonly string[] }): ReactN
       <MorningCard openTaskIds={openTaskIds} />
       <AccountNotice />
       <SyncNotice />
-      <ReminderPermissionCard />
       <CaptureJobsCard />
-      <FreshStartCard />
-      <ReviewOfferCard />
+      <OfferCard />
       {openTaskIds.length > 0 && (
         <View style={styles.toDoHeader}>
           <SectionHeader title={todayStrings.toDo}>

@@ -1,3 +1,8 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import Calendar from 'lucide-react-native/icons/calendar';
 import { selectTodayTasks } from '../../store/records/selectors';
 import type { Runtime } from '../../store/runtime';
 import { moveTodayTaskToIndex } from '../../store/tasks/taskActions';
@@ -17,15 +22,15 @@ export async function openMoveMenu(runtime: Runtime, taskId: string): Promise<vo
   const options: Option<number | 'day'>[] = [];
   if (index > 0)
     options.push(
-      { label: todayStrings.moveToTop, result: 0 },
-      { label: todayStrings.moveUp, result: index - 1 },
+      { label: todayStrings.moveToTop, icon: ArrowUpToLine, result: 0 },
+      { label: todayStrings.moveUp, icon: ArrowUp, result: index - 1 },
     );
   if (index < lastIndex)
     options.push(
-      { label: todayStrings.moveDown, result: index + 1 },
-      { label: todayStrings.moveToBottom, result: lastIndex },
+      { label: todayStrings.moveDown, icon: ArrowDown, result: index + 1 },
+      { label: todayStrings.moveToBottom, icon: ArrowDownToLine, result: lastIndex },
     );
-  options.push({ label: taskStrings.moveToDay, result: 'day' });
+  options.push({ label: taskStrings.moveToDay, icon: Calendar, result: 'day' });
 
   const choice = await chooseOption({ title: todayStrings.move, options });
   if (choice === 'day') await openMoveToDayMenu(runtime, taskId);

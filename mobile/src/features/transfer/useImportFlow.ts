@@ -29,6 +29,7 @@ export function useImportFlow(): ImportFlow {
   const runtime = useRuntime();
   const [stage, setStage] = useState<ImportStage>({ name: 'start' });
   const abortController = useRef<AbortController>(undefined);
+  const isPickingFile = useRef(false);
 
   function showError(error: unknown): void {
     setStage({ name: 'start', message: describeImportError(error) });
@@ -50,7 +51,11 @@ export function useImportFlow(): ImportFlow {
   return {
     stage,
     async chooseFile() {
+      // The system picker appears after a delay, and rejects a second call.
+      if (isPickingFile.current) return;
+      isPickingFile.current = true;
       const file = await runtime.services.pickFile().catch(showError);
+      isPickingFile.current = false;
       if (!file) return;
       await runActivity(importStrings.reading, async (observer) => ({
         name: 'preview',

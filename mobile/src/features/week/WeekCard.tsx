@@ -29,7 +29,7 @@ export const WeekCard = memo(function WeekCard({ taskId }: { taskId: string }): 
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <TaskBody task={task} implied="day" titleVariant="body" />
+      <TaskBody task={task} implied="day" isCompact />
       <DragHandle
         taskTitle={task.title}
         gesture={gesture}
