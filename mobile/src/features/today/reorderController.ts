@@ -68,7 +68,7 @@ function createReorderController(runtime: Runtime): ReorderController {
     const { drag } = state.getState();
     if (!drag || !viewport) return;
 
-    if (pointer.absoluteY < viewport.top + AUTO_SCROLL_EDGE && drag.toIndex > 0) {
+    if (pointer.absoluteY < viewport.top + AUTO_SCROLL_EDGE) {
       viewport.scrollTo(Math.max(0, scrollOffset - AUTO_SCROLL_STEP));
     } else if (
       pointer.absoluteY > viewport.bottom - AUTO_SCROLL_EDGE &&
