@@ -46,8 +46,8 @@ export function WeekdayPicker({ value, onChange }: Props): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // Seven touch targets fit a window 320 wide only by extending into the gutters.
-  row: { flexDirection: 'row', marginHorizontal: -(spacing.xs + spacing.xxs) },
+  // Centered, because at a window width of 320 the touch targets extend into both gutters.
+  row: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -spacing.xs },
   weekday: {
     flex: 1,
     borderRadius: radii.full,
