@@ -8,6 +8,7 @@ import { stripVTControlCharacters } from 'node:util';
 import { PROJECT_ID } from '../addresses';
 import { OFFLINE_ENVIRONMENT } from '../scripts/offlineEnvironment';
 import { requireEmulatorPrerequisites } from '../scripts/prerequisites';
+import { acceptEarlierIdTokens } from './acceptEarlierIdTokens';
 import type { BackendOptions, StopService } from './backendOptions';
 import {
   CLI_CONFIG_DIRECTORY,
@@ -16,11 +17,17 @@ import {
 } from './emulatorProject';
 
 const EXPORT_DIRECTORY = 'emulator-export';
+const FUNCTIONS_LOADING_LINE = 'functions: Watching';
 const READY_LINE = 'All emulators ready';
 /** The CLI's own errors, and what a function writes to its console. */
 const FORWARDED_LINE = /^(Error:|⬢ +functions|⚠ +Automatic export|> (?!.*"severity":"DEBUG"))/;
 
-type Emulators = { ready: Promise<void>; exited: Promise<unknown>; stop: StopService };
+type Emulators = { ready: Promise<unknown>; exited: Promise<unknown>; stop: StopService };
+
+function forwardLine(coloredLine: string): void {
+  const line = stripVTControlCharacters(coloredLine);
+  if (FORWARDED_LINE.test(line)) console.log(`[emulators] ${line}`);
+}
 
 function listPersistenceArguments({ dataDirectory, persistsData }: BackendOptions): string[] {
   if (!persistsData) return [];
@@ -75,19 +82,27 @@ export async function startEmulators(options: BackendOptions): Promise<Emulators
   const logPath = path.join(dataDirectory, 'emulators.log');
   subprocess.all.pipe(createWriteStream(logPath));
 
-  const ready = new Promise<void>((resolve, reject) => {
-    createInterface(subprocess.all).on('line', (coloredLine) => {
-      const line = stripVTControlCharacters(coloredLine);
-      if (line.includes(READY_LINE)) resolve();
-      if (FORWARDED_LINE.test(line)) console.log(`[emulators] ${line}`);
+  const output = createInterface(subprocess.all).on('line', forwardLine);
+
+  function waitForOutput(text: string): Promise<void> {
+    return new Promise((resolve, reject) => {
+      output.on('line', (line) => {
+        if (stripVTControlCharacters(line).includes(text)) resolve();
+      });
+      void subprocess.then(() =>
+        reject(new Error(`The emulators exited during start-up; see ${logPath}`)),
+      );
     });
-    void subprocess.then(() =>
-      reject(new Error(`The emulators exited during start-up; see ${logPath}`)),
-    );
-  });
+  }
+
+  const allReady = waitForOutput(READY_LINE);
+  // Auth answers the app while the functions still load, which takes several seconds.
+  const authReady = Promise.race([waitForOutput(FUNCTIONS_LOADING_LINE), allReady]).then(() =>
+    acceptEarlierIdTokens(ports.auth),
+  );
 
   return {
-    ready,
+    ready: Promise.all([authReady, allReady]),
     exited: subprocess,
     async stop() {
       subprocess.kill('SIGINT');
