@@ -109,7 +109,7 @@ test('after a wrong code, the right one is accepted when pasted with spaces', as
 });
 
 test('a new code can be requested once the countdown ends', async ({ page }) => {
-  await openApp(page, { time: Date.now() });
+  await openApp(page);
   await requestSignInCode(page, createUniqueEmail());
   await expect(page.getByText(/new code in \d+ s/)).toBeVisible();
   await page.clock.fastForward('01:00');

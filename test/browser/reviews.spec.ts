@@ -3,6 +3,7 @@ import {
   addTasks,
   expectTaskTitles,
   getButton,
+  getMorningOfLastWeek,
   getRow,
   getSheet,
   getTaskRing,
@@ -17,6 +18,8 @@ import {
   THURSDAY_EVENING,
   toggleSetting,
 } from './support/lisa';
+
+const SUNDAY = 0;
 
 test.describe('in the evening', () => {
   test.beforeEach(async ({ page }) => {
@@ -70,11 +73,7 @@ test.describe('in the evening', () => {
 });
 
 test('the weekly review opens once Plus is bought, and Lisa writes its note', async ({ page }) => {
-  // The server dates the purchase by the real clock, so the page uses the nearest Sunday ahead.
-  const sunday = new Date();
-  sunday.setUTCDate(sunday.getUTCDate() + 7 - sunday.getUTCDay());
-  sunday.setUTCHours(17);
-  await openApp(page, { time: sunday });
+  await openApp(page, { time: getMorningOfLastWeek(SUNDAY) });
   await addTasks(page, 'Buy milk');
   await openReviews(page);
   await getRow(page, 'Weekly review').click();

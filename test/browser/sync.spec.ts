@@ -1,28 +1,29 @@
 import { expect } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
+import { createUniqueEmail } from '../support/mailbox';
 import { signIn } from './support/account';
 import { addTasks, expectTaskTitles, getButton, openApp } from './support/app';
 import { test } from './support/fixtures';
 
 const TRANSACTION_URL = /\/documents:(batchGet|commit)/;
 
-async function openSignedIn(page, email = `${randomUUID()}@example.com`) {
+async function openSignedIn(page, email = createUniqueEmail()) {
   await openApp(page);
   await signIn(page, email);
   return email;
 }
 
-test('a change waits while Firestore is unreachable, and then syncs by itself', async ({
+test('a change made offline waits, and then syncs by itself', async ({
   page,
+  context,
   secondDevice,
 }) => {
   await openSignedIn(secondDevice, await openSignedIn(page));
-  await page.route(TRANSACTION_URL, (route) => route.abort());
+  await context.setOffline(true);
   await addTasks(page, 'Buy milk');
   await getButton(page, 'Settings').click();
   await expect(page.getByText('will sync when there is a connection')).toBeVisible();
 
-  await page.unroute(TRANSACTION_URL);
+  await context.setOffline(false);
 
   await expectTaskTitles(secondDevice, ['Buy milk']);
   await expect(page.getByText('will sync when there is a connection')).toBeHidden();

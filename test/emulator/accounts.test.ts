@@ -27,18 +27,18 @@ describe('sign-in', () => {
 
   test('no token is issued before the code is verified', async () => {
     await guest.requestCode(email);
-    await expect(guest.call('completeSignIn', { email })).rejects.toMatchObject({
+    await expect(guest.callFunction('completeSignIn', { email })).rejects.toMatchObject({
       code: 'codeExpired',
     });
   });
 
   test('a verification of another address gives no token for this one', async () => {
     const otherEmail = createUniqueEmail();
-    await guest.call('verifyCode', {
+    await guest.callFunction('verifyCode', {
       email: otherEmail,
       code: await guest.requestCode(otherEmail),
     });
-    await expect(guest.call('completeSignIn', { email })).rejects.toMatchObject({
+    await expect(guest.callFunction('completeSignIn', { email })).rejects.toMatchObject({
       code: 'codeExpired',
     });
   });
@@ -46,7 +46,7 @@ describe('sign-in', () => {
   test('no token is issued a day after verification', async () => {
     await guest.signIn(email);
     server.now += DAY_MS;
-    await expect(guest.call('completeSignIn', { email })).rejects.toMatchObject({
+    await expect(guest.callFunction('completeSignIn', { email })).rejects.toMatchObject({
       code: 'codeExpired',
     });
   });
@@ -60,7 +60,10 @@ describe('sign-in', () => {
 
 describe('change of email', () => {
   async function changeEmail(newEmail = createUniqueEmail()) {
-    await owner.call('changeEmail', { email: newEmail, code: await owner.requestCode(newEmail) });
+    await owner.callFunction('changeEmail', {
+      email: newEmail,
+      code: await owner.requestCode(newEmail),
+    });
     return newEmail;
   }
 
@@ -76,13 +79,15 @@ describe('change of email', () => {
   test('an earlier verification of the previous address no longer reaches the account', async () => {
     await guest.signIn(email);
     await changeEmail();
-    expect((await guest.call('completeSignIn', { email })).reply.uid).toBe(guest.uid);
+    expect((await guest.callFunction('completeSignIn', { email })).reply.uid).toBe(guest.uid);
   });
 
   test('a wrong code leaves the address unchanged', async () => {
     const newEmail = createUniqueEmail();
     const code = createWrongCode(await owner.requestCode(newEmail));
-    await expect(owner.call('changeEmail', { email: newEmail, code })).rejects.toMatchObject({
+    await expect(
+      owner.callFunction('changeEmail', { email: newEmail, code }),
+    ).rejects.toMatchObject({
       code: 'wrongCode',
     });
     expect((await owner.readStatus()).email).toBe(email);
@@ -110,7 +115,7 @@ describe('deletion', () => {
   );
 
   test('removes the document, every collection and the Auth user', async () => {
-    await owner.call('deleteAccount');
+    await owner.callFunction('deleteAccount');
     expect((await ownerDocument.get()).exists).toBe(false);
     expect(await ownerDocument.listCollections()).toEqual([]);
     await expect(server.services.auth.getUser(owner.uid)).rejects.toMatchObject({
@@ -127,20 +132,20 @@ describe('deletion', () => {
     const countDocuments = async () =>
       (await firestore.getAll(...references)).filter((snapshot) => snapshot.exists).length;
     expect(await countDocuments()).toBe(2);
-    await owner.call('deleteAccount');
+    await owner.callFunction('deleteAccount');
     expect(await countDocuments()).toBe(0);
   });
 
   test('an earlier token cannot re-create the account', async () => {
-    await owner.call('deleteAccount');
-    await expect(owner.call('completeSignIn', { email })).rejects.toMatchObject({
+    await owner.callFunction('deleteAccount');
+    await expect(owner.callFunction('completeSignIn', { email })).rejects.toMatchObject({
       code: 'accountDeleted',
     });
     expect((await ownerDocument.get()).exists).toBe(false);
   });
 
   test('the address can start a new, empty account', async () => {
-    await owner.call('deleteAccount');
+    await owner.callFunction('deleteAccount');
     expect((await guest.signIn(email)).reply).toMatchObject({ uid: guest.uid, hasData: false });
   });
 
@@ -148,7 +153,7 @@ describe('deletion', () => {
     vi.spyOn(server.services.firestore, 'recursiveDelete').mockRejectedValueOnce(
       new Error('Unavailable'),
     );
-    await expect(owner.call('deleteAccount')).rejects.toThrow('Unavailable');
+    await expect(owner.callFunction('deleteAccount')).rejects.toThrow('Unavailable');
     await purgeClosedAccounts(server.services);
     expect(await ownerDocument.listCollections()).toEqual([]);
   });

@@ -17,15 +17,15 @@ beforeEach(() => {
 });
 
 /** Resolves with 'accepted' or the code of the refusal. */
-function getOutcome(call) {
-  return call.then(
+function getOutcome(response) {
+  return response.then(
     () => 'accepted',
     (error) => error.code,
   );
 }
 
 function verifyCode(code, caller = guest) {
-  return getOutcome(caller.call('verifyCode', { email, code }));
+  return getOutcome(caller.callFunction('verifyCode', { email, code }));
 }
 
 test('a delivered code is accepted once', async () => {
@@ -93,12 +93,14 @@ test('a resend replaces the previous code', async () => {
 });
 
 test.each([
-  ['address', 10, () => server.createCaller().call('requestCode', { email })],
+  ['address', 10, () => server.createCaller().callFunction('requestCode', { email })],
   [
     'uid',
     10,
     () =>
-      server.createCaller({ uid: guest.uid }).call('requestCode', { email: createUniqueEmail() }),
+      server
+        .createCaller({ uid: guest.uid })
+        .callFunction('requestCode', { email: createUniqueEmail() }),
   ],
   [
     'IP address',
@@ -106,7 +108,7 @@ test.each([
     () =>
       server
         .createCaller({ ipAddress: guest.uid })
-        .call('requestCode', { email: createUniqueEmail() }),
+        .callFunction('requestCode', { email: createUniqueEmail() }),
   ],
 ])('one %s gets at most %i codes', async (_name, maxCount, requestCode) => {
   server.services.dailyCodeLimitPerIp = 3;
@@ -118,10 +120,10 @@ test.each([
 test('known and unknown addresses get the same responses', async () => {
   async function collectResponses(address) {
     const caller = server.createCaller();
-    const request = await caller.call('requestCode', { email: address });
+    const request = await caller.callFunction('requestCode', { email: address });
     const code = createWrongCode(await readLatestCode(address));
     const refusal = await caller
-      .call('verifyCode', { email: address, code })
+      .callFunction('verifyCode', { email: address, code })
       .catch((error) => error);
     return { request, refusal };
   }
@@ -130,7 +132,9 @@ test('known and unknown addresses get the same responses', async () => {
 });
 
 test('an address with a line break is refused', async () => {
-  const request = guest.call('requestCode', { email: `${email}\r\nBcc: other@example.com` });
+  const request = guest.callFunction('requestCode', {
+    email: `${email}\r\nBcc: other@example.com`,
+  });
   expect(await getOutcome(request)).toBe('invalidRequest');
   expect(await listMails(email)).toEqual([]);
 });

@@ -34,7 +34,7 @@ test('a valid receipt sets plusActive and plusExpiresAt', async () => {
 
 test('a receipt that fails verification gives no Plus', async () => {
   const request = { receipt: { store: 'appStore', token: 'a.b.c' }, transfersOwnership: true };
-  await expect(other.call('verifyReceipt', request)).rejects.toMatchObject({
+  await expect(other.callFunction('verifyReceipt', request)).rejects.toMatchObject({
     code: 'invalidReceipt',
   });
   expect(await readPlusActive(other)).toEqual([false]);
@@ -91,7 +91,7 @@ test('a guest’s Plus carries over to the account they sign in to', async () =>
 });
 
 test('the purchase of a deleted account can be restored', async () => {
-  await buyer.call('deleteAccount');
+  await buyer.callFunction('deleteAccount');
   expect((await other.presentReceipt(subscription)).plusActive).toBe(true);
 });
 
@@ -105,7 +105,7 @@ test('a Google Play token gives no Plus once another has replaced it', async () 
     replacedStoreId: storeId === newToken ? oldToken : undefined,
   });
   const presentToken = (caller, token) =>
-    caller.call('verifyReceipt', {
+    caller.callFunction('verifyReceipt', {
       receipt: { store: 'googlePlay', token },
       transfersOwnership: true,
     });

@@ -13,25 +13,25 @@ import { ports } from './testAddresses';
 const identity = await createSigningIdentity();
 
 function createCaller(services, { uid = randomUUID(), ipAddress = randomUUID() }) {
-  function call(name, data = null) {
+  function callFunction(name, data = null) {
     const handler = accountHandlers.find(({ callable }) => callable.name === name);
     return runHandler(handler, services, { uid, ipAddress, data, byteCount: 0 });
   }
 
   /** Resolves with the code from the delivered mail. */
   async function requestCode(email) {
-    await call('requestCode', { email });
+    await callFunction('requestCode', { email });
     return readLatestCode(email);
   }
 
   return {
     uid,
-    call,
+    callFunction,
     requestCode,
-    readStatus: async () => (await call('getStatus')).account,
+    readStatus: async () => (await callFunction('getStatus')).account,
     async signIn(email) {
-      await call('verifyCode', { email, code: await requestCode(email) });
-      return call('completeSignIn', { email });
+      await callFunction('verifyCode', { email, code: await requestCode(email) });
+      return callFunction('completeSignIn', { email });
     },
     async presentReceipt(
       subscription,
@@ -39,7 +39,7 @@ function createCaller(services, { uid = randomUUID(), ipAddress = randomUUID() }
     ) {
       const token = await signTransaction(identity, toTransaction(subscription, signedAt));
       const receipt = { store: 'appStore', token };
-      return (await call('verifyReceipt', { receipt, transfersOwnership })).account;
+      return (await callFunction('verifyReceipt', { receipt, transfersOwnership })).account;
     },
   };
 }

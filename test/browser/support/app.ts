@@ -1,22 +1,40 @@
 import { expect } from '@playwright/test';
 
-/** Thursday 09:00 in the default test zone. */
+/** Thursday 09:00 in the default test zone, for tests that assert dates. */
 export const THURSDAY_MORNING = '2027-01-07T09:00:00-05:00';
 
-/** With `time`, the page's clock starts there and keeps running. */
-export async function openApp(page, { time } = {}) {
-  if (time) await page.clock.install({ time });
+/**
+ * The morning of `weekday` (Sunday is 0) in the last calendar week. The server dates Plus and daily
+ * limits by the real clock, and both hold for a page whose clock is behind it.
+ */
+export function getMorningOfLastWeek(weekday) {
+  const date = new Date();
+  date.setUTCDate(date.getUTCDate() - date.getUTCDay() - 7 + weekday);
+  date.setUTCHours(14, 0, 0, 0);
+  return date;
+}
+
+const LAST_THURSDAY_MORNING = getMorningOfLastWeek(4);
+
+/** The quick-add field is read-only until the deferred modules have loaded. */
+async function waitUntilLoaded(app) {
+  await expect(app.getByRole('textbox', { name: 'Add a task' })).toBeEditable();
+}
+
+/** The page's clock starts at `time` and keeps running. */
+export async function openApp(page, { time = LAST_THURSDAY_MORNING } = {}) {
+  await page.clock.install({ time });
   await page.goto('/');
-  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+  await waitUntilLoaded(page);
 }
 
 /** Opens the wide layout. Every helper below accepts the returned `app` in place of a page. */
-export async function openWorkbench(page, { time } = {}) {
-  if (time) await page.clock.install({ time });
+export async function openWorkbench(page, { time = LAST_THURSDAY_MORNING } = {}) {
+  await page.clock.install({ time });
   await page.setViewportSize({ width: 1000, height: 876 });
   await page.goto('/');
   const app = page.frameLocator('iframe[title="Dayfern"]');
-  await expect(app.getByRole('tab', { name: 'Today' })).toBeVisible();
+  await waitUntilLoaded(app);
   return { app, panel: page.getByRole('complementary', { name: 'Side panel' }) };
 }
 

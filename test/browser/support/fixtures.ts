@@ -1,8 +1,13 @@
 import { test as base, expect } from '@playwright/test';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1'];
-// Chromium logs every refused or failed request, which tests cause on purpose.
-const NETWORK_LOG_PREFIX = 'Failed to load resource';
+/** Logged for refused requests and lost connections, which tests cause on purpose. */
+const NETWORK_ERROR_PATTERNS = [
+  /^Failed to load resource/,
+  /Could not reach Cloud Firestore backend/,
+  // The page's Content Security Policy blocks the image with which Firestore probes the network.
+  /cleardot\.gif.*Content Security Policy/,
+];
 
 function isExternal(url) {
   return url.protocol.startsWith('http') && !LOOPBACK_HOSTS.includes(url.hostname);
@@ -11,9 +16,9 @@ function isExternal(url) {
 async function recordProblems(context, problems) {
   context.on('weberror', (webError) => problems.push(`Uncaught: ${webError.error().stack}`));
   context.on('console', (message) => {
-    if (message.type() === 'error' && !message.text().startsWith(NETWORK_LOG_PREFIX)) {
-      problems.push(`console.error: ${message.text()}`);
-    }
+    const text = message.text();
+    const isNetworkError = NETWORK_ERROR_PATTERNS.some((pattern) => pattern.test(text));
+    if (message.type() === 'error' && !isNetworkError) problems.push(`console.error: ${text}`);
   });
   await context.route(isExternal, (route) => {
     problems.push(`External request: ${route.request().url()}`);

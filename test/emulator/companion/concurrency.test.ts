@@ -10,7 +10,7 @@ test('50 simultaneous reservations against a limit of 3 grant exactly 3', async 
   const user = await createCompanionUser();
 
   const outcomes = await Promise.all(
-    Array.from({ length: 50 }, () => getOutcome(user.call('transcribeVoice'))),
+    Array.from({ length: 50 }, () => getOutcome(user.callFunction('transcribeVoice'))),
   );
 
   expect(outcomes.sort()).toEqual([
@@ -52,7 +52,7 @@ test('100 simultaneous users each get their own reply and their own count', asyn
       const user = await createCompanionUser({ services, account: {} });
       const fields = { tasks: [createSharedTask('1', `Task of user ${userIndex}`)] };
       await user.callRepeatedly(getMessageCount(userIndex) - 1, 'chat', fields);
-      const { reply } = await user.call('chat', fields);
+      const { reply } = await user.callFunction('chat', fields);
       return { titles: reply.text.match(/Task of user \d+/g), ...(await user.readUsage()) };
     }),
   );

@@ -18,13 +18,13 @@ test.each([
 ])('%s is refused after %i free uses', async (callableName, freeUseCount) => {
   const user = await createCompanionUser();
   await user.callRepeatedly(freeUseCount, callableName);
-  expect(await getOutcome(user.call(callableName))).toBe('dailyLimitReached');
+  expect(await getOutcome(user.callFunction(callableName))).toBe('dailyLimitReached');
 });
 
 test('a refusal carries the current counts and the server time', async () => {
   const user = await createCompanionUser();
-  await user.call('generateReview');
-  await expect(user.call('generateReview')).rejects.toMatchObject({
+  await user.callFunction('generateReview');
+  await expect(user.callFunction('generateReview')).rejects.toMatchObject({
     details: { account: { aiUsage: { eveningReviewCount: 1 } }, serverTime: SERVER_NOW },
   });
 });
@@ -32,12 +32,12 @@ test('a refusal carries the current counts and the server time', async () => {
 test('the token of a deleted account is refused', async () => {
   const user = await createCompanionUser();
   await getDeletionMarkerReference(user.accountReference.firestore, user.uid).create({});
-  expect(await getOutcome(user.call('chat'))).toBe('accountDeleted');
+  expect(await getOutcome(user.callFunction('chat'))).toBe('accountDeleted');
 });
 
 test('splitTask counts as a chat message', async () => {
   const user = await createCompanionUser();
-  const { account } = await user.call('splitTask');
+  const { account } = await user.callFunction('splitTask');
   expect(account.aiUsage.chatCount).toBe(1);
 });
 
@@ -45,7 +45,7 @@ test('a free image is refused before the assistant sees it', async () => {
   const extractFromImage = vi.fn();
   const services = createTestServices({ assistant: { extractFromImage } });
   const user = await createCompanionUser({ services });
-  expect(await getOutcome(user.call('extractFromImage'))).toBe('plusRequired');
+  expect(await getOutcome(user.callFunction('extractFromImage'))).toBe('plusRequired');
   expect(extractFromImage).not.toHaveBeenCalled();
 });
 
@@ -55,7 +55,9 @@ test.each([
   ['expired Plus', 'plusRequired', { plusActive: true, plusExpiresAt: SERVER_NOW }],
 ])('a weekly review with %s is %s', async (_plan, expectedOutcome, account) => {
   const user = await createCompanionUser({ account });
-  expect(await getOutcome(user.call('generateReview', { kind: 'weekly' }))).toBe(expectedOutcome);
+  expect(await getOutcome(user.callFunction('generateReview', { kind: 'weekly' }))).toBe(
+    expectedOutcome,
+  );
 });
 
 test('Plus allows more than the free limit', async () => {
@@ -72,10 +74,10 @@ test.each([
   const user = await createCompanionUser({ services: createTestServices({ getNow: () => now }) });
   const fields = { context: { timeZone } };
   await user.callRepeatedly(3, 'suggestOrder', fields);
-  expect(await getOutcome(user.call('suggestOrder', fields))).toBe('dailyLimitReached');
+  expect(await getOutcome(user.callFunction('suggestOrder', fields))).toBe('dailyLimitReached');
 
   now += 1;
-  await user.call('suggestOrder', fields);
+  await user.callFunction('suggestOrder', fields);
   expect(await user.readUsage()).toMatchObject({ date: '2027-01-08', orderCount: 1 });
 });
 
@@ -84,8 +86,10 @@ test.each([
   ['zone', { timeZone: 'Pacific/Auckland' }],
 ])("changing the phone's %s earns no use", async (_setting, context) => {
   const user = await createCompanionUser();
-  await user.call('generateReview', { context: { timeZone: 'Pacific/Honolulu' } });
-  expect(await getOutcome(user.call('generateReview', { context }))).toBe('dailyLimitReached');
+  await user.callFunction('generateReview', { context: { timeZone: 'Pacific/Honolulu' } });
+  expect(await getOutcome(user.callFunction('generateReview', { context }))).toBe(
+    'dailyLimitReached',
+  );
 });
 
 test('the per-IP ceiling counts all accounts at one address, and no other address', async () => {
@@ -94,18 +98,18 @@ test('the per-IP ceiling counts all accounts at one address, and no other addres
   await (await createCompanionUser({ services, ipAddress })).callRepeatedly(2, 'chat');
 
   const sameAddressUser = await createCompanionUser({ services, ipAddress });
-  await expect(sameAddressUser.call('chat')).rejects.toMatchObject({
+  await expect(sameAddressUser.callFunction('chat')).rejects.toMatchObject({
     code: 'rateLimited',
     details: { retryAfterSeconds: DAY_MS / 1000 },
   });
   const otherAddressUser = await createCompanionUser({ services });
-  expect(await getOutcome(otherAddressUser.call('chat'))).toBe('granted');
+  expect(await getOutcome(otherAddressUser.callFunction('chat'))).toBe('granted');
 });
 
 test('a request over the service ceiling costs no use', async () => {
   const services = createTestServices({ ceilings: { perIpAddress: 10, total: 0 } });
   const user = await createCompanionUser({ services });
-  expect(await getOutcome(user.call('chat'))).toBe('serviceBusy');
+  expect(await getOutcome(user.callFunction('chat'))).toBe('serviceBusy');
   expect(await user.readUsage()).toMatchObject({ chatCount: 0 });
 });
 
@@ -124,7 +128,7 @@ test.each([
     const services = createTestServices({ assistant: { replyToChat } });
     const user = await createCompanionUser({ services, account });
 
-    const { reply } = await user.call('chat', {
+    const { reply } = await user.callFunction('chat', {
       context: { memoryOn, memory: ['Prefers mornings.'] },
     });
 

@@ -22,7 +22,9 @@ test.each([
   async ({ plan, seconds, expectedOutcome }) => {
     const user = await createCompanionUser({ account: plan === 'Plus' ? PLUS_ACCOUNT : {} });
     const audioBase64 = readAudioFixture(`silence-${seconds}s.m4a`).toString('base64');
-    expect(await getOutcome(user.call('transcribeVoice', { audioBase64 }))).toBe(expectedOutcome);
+    expect(await getOutcome(user.callFunction('transcribeVoice', { audioBase64 }))).toBe(
+      expectedOutcome,
+    );
   },
 );
 
@@ -40,7 +42,7 @@ test.each([
   });
   const user = await createCompanionUser({ services });
 
-  const response = user.call('transcribeVoice', { audioBase64: bytes.toString('base64') });
+  const response = user.callFunction('transcribeVoice', { audioBase64: bytes.toString('base64') });
 
   expect(await getOutcome(response)).toBe(code);
   expect(await user.readUsage()).toMatchObject({ voiceCount: 0 });
@@ -54,7 +56,7 @@ test.each([
   { input: 'too many bytes', code: 'requestTooLarge', bytes: oversizeBytes },
 ])('an image with $input is refused as $code and costs no use', async ({ code, bytes }) => {
   const user = await createCompanionUser({ account: PLUS_ACCOUNT });
-  const response = user.call('extractFromImage', { jpegBase64: bytes.toString('base64') });
+  const response = user.callFunction('extractFromImage', { jpegBase64: bytes.toString('base64') });
   expect(await getOutcome(response)).toBe(code);
   expect(await user.readUsage()).toMatchObject({ imageCount: 0 });
 });

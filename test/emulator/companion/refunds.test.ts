@@ -21,14 +21,14 @@ test('a use is reserved before the assistant runs', async () => {
     usageDuringJob = await user.readUsage();
     return { text: 'Hello.', proposedTasks: [], proposedMemory: null };
   });
-  await user.call('chat');
+  await user.callFunction('chat');
   expect(usageDuringJob).toMatchObject({ chatCount: 1 });
 });
 
 test('a model error is refunded, and the refusal has the refunded count', async () => {
   const { settings } = await startModelServer(() => ({ status: 500, body: '{}' }));
   const user = await createUserWithChat(createModelAssistant(settings).replyToChat);
-  await expect(user.call('chat')).rejects.toMatchObject({
+  await expect(user.callFunction('chat')).rejects.toMatchObject({
     code: 'modelFailed',
     details: { account: { aiUsage: { date: '2027-01-07', chatCount: 0 } } },
   });
@@ -37,30 +37,32 @@ test('a model error is refunded, and the refusal has the refunded count', async 
 
 test('an unexpected exception is refunded', async () => {
   const user = await createUserWithChat(() => Promise.reject(new TypeError('Unexpected')));
-  await expect(user.call('chat')).rejects.toThrow(TypeError);
+  await expect(user.callFunction('chat')).rejects.toThrow(TypeError);
   expect(await user.readUsage()).toMatchObject({ chatCount: 0 });
 });
 
 test('a timeout is refunded', async () => {
   const user = await createUserWithChat(() => new Promise(() => {}), { jobTimeoutMs: 1 });
-  expect(await getOutcome(user.call('chat'))).toBe('timeout');
+  expect(await getOutcome(user.callFunction('chat'))).toBe('timeout');
   expect(await user.readUsage()).toMatchObject({ chatCount: 0 });
 });
 
 test('a failed request still counts against the per-IP ceiling', async () => {
   const ceilings = { perIpAddress: 1, total: 1_000_000 };
   const user = await createUserWithChat(() => new Promise(() => {}), { jobTimeoutMs: 1, ceilings });
-  await getOutcome(user.call('chat'));
-  expect(await getOutcome(user.call('chat'))).toBe('rateLimited');
+  await getOutcome(user.callFunction('chat'));
+  expect(await getOutcome(user.callFunction('chat'))).toBe('rateLimited');
 });
 
 test('a request whose reply was lost is refunded when the app reports it', async () => {
   const user = await createCompanionUser();
   const requestId = randomUUID();
-  await user.call('chat');
-  await user.call('chat', { context: { requestId } });
+  await user.callFunction('chat');
+  await user.callFunction('chat', { context: { requestId } });
 
-  const { account } = await user.call('refundAbandonedRequests', { requestIds: [requestId] });
+  const { account } = await user.callFunction('refundAbandonedRequests', {
+    requestIds: [requestId],
+  });
 
   expect(account.aiUsage.chatCount).toBe(1);
   expect(await user.readUsage()).toEqual(account.aiUsage);
@@ -69,11 +71,13 @@ test('a request whose reply was lost is refunded when the app reports it', async
 test('a request that is abandoned and then fails is refunded once', async () => {
   const requestId = randomUUID();
   const user = await createUserWithChat(async () => {
-    await user.call('refundAbandonedRequests', { requestIds: [requestId] });
+    await user.callFunction('refundAbandonedRequests', { requestIds: [requestId] });
     throw new Error('Model failure');
   });
-  await user.call('splitTask');
-  await expect(user.call('chat', { context: { requestId } })).rejects.toThrow('Model failure');
+  await user.callFunction('splitTask');
+  await expect(user.callFunction('chat', { context: { requestId } })).rejects.toThrow(
+    'Model failure',
+  );
   expect(await user.readUsage()).toMatchObject({ chatCount: 1 });
 });
 
@@ -83,6 +87,6 @@ test('a refund does not re-create an account that was deleted during the job', a
     await user.accountReference.delete();
     throw new Error('Model failure');
   });
-  expect(await getOutcome(user.call('chat'))).toBe('accountDeleted');
+  expect(await getOutcome(user.callFunction('chat'))).toBe('accountDeleted');
   expect((await user.accountReference.get()).exists).toBe(false);
 });

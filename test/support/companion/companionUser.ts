@@ -41,7 +41,7 @@ export async function createCompanionUser({
     return runHandler(handler, services, { uid, ipAddress, data, byteCount });
   }
 
-  function call(callableName, fields) {
+  function callFunction(callableName, fields) {
     return sendRequest(callableName, createCompanionRequest(callableName, fields));
   }
 
@@ -49,9 +49,9 @@ export async function createCompanionUser({
     uid,
     accountReference,
     sendRequest,
-    call,
+    callFunction,
     async callRepeatedly(callCount, callableName, fields) {
-      for (let index = 0; index < callCount; index += 1) await call(callableName, fields);
+      for (let index = 0; index < callCount; index += 1) await callFunction(callableName, fields);
     },
     readUsage: async () => (await accountReference.get()).get('aiUsage'),
   };
