@@ -1,5 +1,6 @@
 // Everything that the first paint of Today does not need. It is one chunk because Metro moves
 // any module shared by two dynamic imports back into the start-up bundle.
+export { SheetHost } from '../ui/sheet/SheetHost';
 export { AccountNotice } from './account/AccountNotice';
 export { CaptureJobsCard } from './capture/CaptureJobsCard';
 export { openCaptureSheet } from './capture/openCaptureSheet';
@@ -13,14 +14,17 @@ export { ListsScreen } from './lists/ListsScreen';
 export { MemoryScreen } from './memory/MemoryScreen';
 export { SuggestOrderPill } from './order/SuggestOrderPill';
 export { PrivacyScreen } from './privacy/PrivacyScreen';
+export { createQuickAddParser } from './quickAdd/useQuickAddParser';
 export { ReviewScreen } from './review/ReviewScreen';
 export { ReviewsScreen } from './review/ReviewsScreen';
 export { SearchScreen } from './search/SearchScreen';
 export { SettingsScreen } from './settings/SettingsScreen';
 export { startBackgroundWorkers } from './startBackgroundWorkers';
 export { SyncNotice } from './sync/SyncNotice';
+export { CompletionFern } from './task/CompletionFern';
+export { TaskRow } from './task/TaskRow';
+export { openTaskDetail } from './taskDetail/openTaskDetail';
 export { OfferCard } from './today/OfferCard';
+export { ReorderableTaskRow } from './today/ReorderableTaskRow';
 export { openMoveMenu } from './today/openMoveMenu';
 export { WeekScreen } from './week/WeekScreen';
-export { openTaskDetail } from './taskDetail/openTaskDetail';
-export { createQuickAddParser } from './quickAdd/useQuickAddParser';

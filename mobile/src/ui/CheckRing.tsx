@@ -1,7 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from './Icon';
 import { createThemedStyles, radii, sizes } from './theme';
 import { Touchable } from './Touchable';
 
@@ -18,7 +16,7 @@ export function CheckRing({ label, isChecked, onToggle }: Props): ReactNode {
       style={styles.target}
     >
       <View style={[styles.ring, isChecked && styles.checked]}>
-        {isChecked && <Icon icon={Check} color="onAccent" size="smallIcon" />}
+        <View style={[styles.checkMark, isChecked && styles.visibleCheckMark]} />
       </View>
     </Touchable>
   );
@@ -36,4 +34,15 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.controlRing,
   },
   checked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  // Two borders of a rotated box. It is always mounted, so a tick changes only colors, not layout.
+  checkMark: {
+    width: sizes.ring / 4,
+    height: sizes.ring / 2,
+    marginBottom: sizes.ring / 8,
+    borderRightWidth: sizes.checkStroke,
+    borderBottomWidth: sizes.checkStroke,
+    borderColor: 'transparent',
+    transform: [{ rotate: '45deg' }],
+  },
+  visibleCheckMark: { borderColor: colors.onAccent },
 }));

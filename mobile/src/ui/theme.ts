@@ -9,6 +9,7 @@ export const radii = { control: 12, card: 14, sheet: 18, full: 999 };
 export const sizes = {
   border: 1,
   ringBorder: 1.5,
+  checkStroke: 2,
   smallDot: 4,
   dot: 8,
   largeDot: 16,

@@ -16,9 +16,12 @@ export function getMorningOfLastWeek(weekday) {
 
 const LAST_THURSDAY_MORNING = getMorningOfLastWeek(4);
 
-/** The quick-add field is read-only until the deferred modules have loaded. */
+/** The quick-add field is busy until the deferred modules have loaded. */
 async function waitUntilLoaded(app) {
-  await expect(app.getByRole('textbox', { name: 'Add a task' })).toBeEditable();
+  await expect(app.getByRole('textbox', { name: 'Add a task' })).toHaveAttribute(
+    'aria-busy',
+    'false',
+  );
 }
 
 /** The page's clock starts at `time` and keeps running. */
@@ -64,6 +67,7 @@ export async function openTab(app, name) {
 /** Submits each text through the quick-add field of the current screen. */
 export async function addTasks(app, ...texts) {
   const field = app.getByRole('textbox', { name: 'Add a task' });
+  await waitUntilLoaded(app);
   for (const text of texts) {
     await field.fill(text);
     await field.press('Enter');

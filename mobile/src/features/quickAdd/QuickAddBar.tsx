@@ -41,6 +41,7 @@ export function QuickAddBar({
   const [text, setText] = useState('');
   const [ignoredFields, setIgnoredFields] = useState<QuickAddField[]>([]);
 
+  // The parser loads just after the first paint. Text typed before then waits in the field.
   const entry = parseEntry && text.trim() !== '' ? parseEntry(text, ignoredFields) : null;
   const isTooLong = entry !== null && !isWithinLength(entry.result.title, MAX_TITLE_LENGTH);
 
@@ -82,7 +83,7 @@ export function QuickAddBar({
         ref={fieldRef}
         label={quickAddStrings.field}
         placeholder={placeholder}
-        readOnly={!parseEntry}
+        aria-busy={!parseEntry}
         enterKeyHint="done"
         value={text}
         onChangeText={changeText}

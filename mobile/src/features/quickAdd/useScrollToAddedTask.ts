@@ -1,6 +1,5 @@
 import { useRef, type RefObject } from 'react';
-import type { FlatList } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, type FlatList } from 'react-native';
 import type { TaskListItem } from '../task/TaskFlatList';
 
 type ScrollToAddedTask = {
@@ -15,15 +14,17 @@ type ScrollToAddedTask = {
 export function useScrollToAddedTask(): ScrollToAddedTask {
   const ref = useRef<FlatList<TaskListItem>>(null);
   const isScrollPending = useRef(false);
-  const animated = !useReducedMotion();
 
   function requestScroll(): void {
     isScrollPending.current = true;
   }
 
   function onContentSizeChange(_width: number, height: number): void {
-    if (isScrollPending.current) ref.current?.scrollToOffset({ offset: height, animated });
+    if (!isScrollPending.current) return;
     isScrollPending.current = false;
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
+      ref.current?.scrollToOffset({ offset: height, animated: !isMotionReduced }),
+    );
   }
 
   return { requestScroll, listProps: { ref, onContentSizeChange } };

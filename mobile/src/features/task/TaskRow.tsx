@@ -1,57 +1,14 @@
-import type { Task } from '@dayfern/core/domain/task';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useRecords } from '../../store/hooks';
-import { selectTask } from '../../store/records/selectors';
 import { useRuntime } from '../../store/runtime';
-import { Card } from '../../ui/Card';
-import { CheckRing } from '../../ui/CheckRing';
-import { spacing } from '../../ui/theme';
-import { CompletionFern } from './CompletionFern';
-import { toggleTaskCompletion, useCompletingTask } from './displayedTasks';
 import { SwipeToDelete } from './SwipeToDelete';
-import type { ImpliedAttribute } from './TaskAttributes';
-import { TaskBody } from './TaskBody';
+import { TaskCard, type TaskCardProps } from './TaskCard';
 import { deleteTaskWithUndo } from './taskFeedback';
 
-type Props = {
-  taskId: string;
-  implied?: ImpliedAttribute;
-  renderTrailing?: (task: Task) => ReactNode;
-};
-
-function TaskCard({ taskId, implied, renderTrailing }: Props): ReactNode {
-  const runtime = useRuntime();
-  const task = useRecords((state) => selectTask(state, taskId));
-  const completingTask = useCompletingTask(taskId);
-  if (!task) return null;
-
-  const isDone = task.completedAt !== null;
-  return (
-    <Card isPadded={false} style={[styles.card, !renderTrailing && styles.padded]}>
-      <CheckRing
-        label={task.title}
-        isChecked={isDone}
-        onToggle={() => toggleTaskCompletion(runtime, task)}
-      />
-      <TaskBody task={completingTask ?? task} implied={implied} />
-      {renderTrailing?.(task)}
-      {completingTask && isDone && <CompletionFern />}
-    </Card>
-  );
-}
-
-/** Subscribes to its own task, so a change to one task renders one row. */
-export const TaskRow = memo(function TaskRow(props: Props): ReactNode {
+export const TaskRow = memo(function TaskRow(props: TaskCardProps): ReactNode {
   const runtime = useRuntime();
   return (
     <SwipeToDelete onDelete={() => deleteTaskWithUndo(runtime, props.taskId)}>
       <TaskCard {...props} />
     </SwipeToDelete>
   );
-});
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
-  padded: { paddingEnd: spacing.md },
 });

@@ -2,10 +2,11 @@ import { useRef, type ComponentProps, type ReactNode, type RefObject } from 'rea
 import { StyleSheet, View, type CellRendererProps, type FlatList } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../store/runtime';
+import { sizes } from '../../ui/theme';
+import { useDeferredModules } from '../deferred';
+import { TaskCard } from '../task/TaskCard';
 import { TaskFlatList, type TaskListItem } from '../task/TaskFlatList';
-import { TaskRow } from '../task/TaskRow';
 import { getReorderController } from './reorderController';
-import { ReorderableTaskRow } from './ReorderableTaskRow';
 
 // In screens. The dragged row must stay mounted while the list scrolls away from its origin.
 const DRAG_WINDOW_SIZE = 21;
@@ -29,10 +30,23 @@ function Cell({ item, style, onLayout, children }: CellRendererProps<TaskListIte
   );
 }
 
+function renderHandleSpacer(): ReactNode {
+  return <View style={styles.handleSpacer} />;
+}
+
 export function ReorderableTaskList({ ref, reorderableCount, ...listProps }: Props): ReactNode {
   const controller = getReorderController(useRuntime());
   const isDragging = useStore(controller.state, ({ drag }) => drag !== null);
+  const { modules } = useDeferredModules();
   const containerRef = useRef<View>(null);
+
+  // The first paint has no gestures, so it does not wait for the gesture and animation libraries.
+  function renderTask(taskId: string, index: number): ReactNode {
+    if (!modules)
+      return <TaskCard taskId={taskId} implied="day" renderTrailing={renderHandleSpacer} />;
+    const Row = index < reorderableCount ? modules.ReorderableTaskRow : modules.TaskRow;
+    return <Row taskId={taskId} />;
+  }
 
   function measureViewport(): void {
     containerRef.current?.measureInWindow((_x, top, _width, height) => {
@@ -54,16 +68,14 @@ export function ReorderableTaskList({ ref, reorderableCount, ...listProps }: Pro
         removeClippedSubviews={false}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => controller.setScrollOffset(nativeEvent.contentOffset.y)}
-        renderTask={(taskId, index) =>
-          index < reorderableCount ? (
-            <ReorderableTaskRow taskId={taskId} />
-          ) : (
-            <TaskRow taskId={taskId} />
-          )
-        }
+        renderTask={renderTask}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 }, raised: { zIndex: 1 } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  raised: { zIndex: 1 },
+  handleSpacer: { width: sizes.touchTarget },
+});
