@@ -105,7 +105,7 @@ test('after a wrong code, the right one is accepted when pasted with spaces', as
   await getCodeField(page).fill(createWrongCode(code));
   await expect(page.getByRole('alert')).toHaveText('That code is wrong. You have 4 tries left.');
   await getCodeField(page).fill(` ${code.slice(0, 3)} ${code.slice(3)}`);
-  await expect(page.getByText(email, { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: email })).toBeVisible();
 });
 
 test('a new code can be requested once the countdown ends', async ({ page }) => {

@@ -105,6 +105,8 @@ export function keepFirstOccurrences(openTasks: readonly Task[]): Task[] {
     if (seriesId === null) continue;
     lowestIndexes.set(seriesId, Math.min(seriesIndex, lowestIndexes.get(seriesId) ?? Infinity));
   }
+  if (lowestIndexes.size === 0) return [...openTasks];
+
   for (const { id } of openTasks) {
     if (lowestIndexes.has(id)) lowestIndexes.set(id, 0);
   }
