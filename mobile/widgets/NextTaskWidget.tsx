@@ -54,7 +54,7 @@ function NextTaskLayout(props: Props, environment: WidgetEnvironment): JSX.Eleme
   const donePresses = props.donePresses ?? [];
   const openTasks = tasks.filter(({ id }) => !donePresses.some(({ taskId }) => taskId === id));
   const nextTask = openTasks[0];
-  const emptyText = hasMoreTasks ? labels.more : labels.empty;
+  const emptyText = hasMoreTasks ? labels.openApp : labels.empty;
   const headline = nextTask ? nextTask.title : emptyText;
   const taskLink = nextTask ? nextTask.link : todayLink;
 

@@ -33,7 +33,7 @@ function TaskActivityLayout(
   const endedRow = (
     <HStack spacing={spacing.md}>
       {leaf}
-      <Text modifiers={[foregroundStyle(colors.onBand)]}>{labels.ended}</Text>
+      <Text modifiers={[foregroundStyle(colors.onBand)]}>{labels.openApp}</Text>
       <Spacer minLength={0} />
     </HStack>
   );

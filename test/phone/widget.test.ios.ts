@@ -75,6 +75,13 @@ test('the widget turns over at midnight with the app closed', async () => {
   expect(listTexts(renderWidget())).toContain('Pay rent');
 });
 
+test('a task completed on the widget does not reappear after midnight', async () => {
+  await addTasksAndCloseApp('Call Jo');
+  pressWidgetDone();
+  moveClock(DAY_MS);
+  expect(listTexts(renderWidget())).toEqual(['Open Dayfern to see what is next.']);
+});
+
 test('a double tap on Done moves the widget on by one task with the app closed', async () => {
   await addTasksAndCloseApp('Call Jo', 'Buy milk');
   const widgetBeforePress = renderWidget();

@@ -29,7 +29,13 @@ export interface ShortcutQueue {
 /** A task as a system surface displays it. No field is nullable: iOS cannot store null. */
 export type TaskSummary = { id: string; title: string; detail: string; link: string };
 
-export type WidgetEntry = { startsAt: Timestamp; tasks: TaskSummary[]; hasMoreTasks: boolean };
+export type WidgetEntry = {
+  startsAt: Timestamp;
+  tasks: TaskSummary[];
+  /** True if Today may hold open tasks that `tasks` omits. */
+  hasMoreTasks: boolean;
+};
+
 export type DonePress = { taskId: string; pressedAt: Timestamp };
 
 export interface Widget {

@@ -15,7 +15,6 @@ export const widgetStrings = {
   done: 'Done',
   add: 'Add a task',
   empty: 'Nothing more for today.',
-  more: 'Open Dayfern for the rest.',
   inProgress: 'Now',
-  ended: 'Open Dayfern to see what is next.',
+  openApp: 'Open Dayfern to see what is next.',
 };

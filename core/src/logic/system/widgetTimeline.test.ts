@@ -23,9 +23,18 @@ test('the first entry has the tasks of Today in their order', () => {
   expect(entry.tasks).toEqual(['2027-01-05', TODAY]);
 });
 
-test('a later entry lists its own tasks before those carried over', () => {
-  const [, entry] = planTimeline([TODAY, '2027-01-08']);
-  expect(entry.tasks).toEqual(['2027-01-08', TODAY]);
+test('a task is listed in one entry only', () => {
+  const dueDates = ['2027-01-05', TODAY, '2027-01-08'];
+  expect(planTimeline(dueDates).flatMap((entry) => entry.tasks)).toEqual(dueDates);
+});
+
+test('an entry is flagged once a task of an earlier day may still be open', () => {
+  const flags = planTimeline(['2027-01-08']).map((entry) => entry.hasMoreTasks);
+  expect(flags.slice(0, 3)).toEqual([false, false, true]);
+});
+
+test('the final entry is flagged if a task is due after the week', () => {
+  expect(planTimeline(['2027-03-01']).at(-1)).toMatchObject({ tasks: [], hasMoreTasks: true });
 });
 
 test('a long day is truncated and flagged', () => {
