@@ -9,7 +9,7 @@ vi.mock('expo-secure-store', () => {
     return key;
   }
   return {
-    AFTER_FIRST_UNLOCK: 0,
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 0,
     getItemAsync: async (key) => keychain.get(validateKey(key)) ?? null,
     setItemAsync: async (key, value) => void keychain.set(validateKey(key), value),
     deleteItemAsync: async (key) => void keychain.delete(validateKey(key)),

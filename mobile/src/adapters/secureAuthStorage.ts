@@ -1,9 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AFTER_FIRST_UNLOCK, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
 import type { ReactNativeAsyncStorage } from 'firebase/auth';
 
-// A notification action can start the app while the device is locked.
-const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK };
+// A notification action can start the app while the device is locked. A phone that is restored
+// from a backup must not share the session of the original.
+const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 // The iOS keychain outlives an uninstall. AsyncStorage does not, so a credential without a
 // marker there belongs to a previous installation, and a new guest must not inherit it.
