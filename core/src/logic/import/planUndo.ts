@@ -49,14 +49,14 @@ type UndoContext = {
   before: RecordMaps;
   current: RecordMaps;
   now: Timestamp;
-  /** While sync is connected, a dirty record may already be on the server. */
-  isSyncConnected: boolean;
+  /** True once a push has included part of the import, whether or not a reply arrived. */
+  wasSent: boolean;
 };
 
 function undoRecord<Name extends CollectionName>(
   name: Name,
   importedRecord: RecordTypes[Name],
-  { before, current, now, isSyncConnected }: UndoContext,
+  { before, current, now, wasSent }: UndoContext,
 ): RecordTypes[Name] | null {
   const previousRecord = before[name].get(importedRecord.id);
   const currentRecord = current[name].get(importedRecord.id);
@@ -65,7 +65,7 @@ function undoRecord<Name extends CollectionName>(
 
   // The account can hold a record with the same id. An import that never left this device must not
   // remove that record when the two merge later.
-  const isLocalOnly = currentRecord === importedRecord && !isSyncConnected;
+  const isLocalOnly = currentRecord === importedRecord && !wasSent;
   if (isLocalOnly && previousRecord) return { ...previousRecord, dirty: true };
 
   const reverted = wasAdded

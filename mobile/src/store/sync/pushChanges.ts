@@ -3,7 +3,9 @@ import type { SyncedRecord } from '@dayfern/core/domain/syncedRecord';
 import { parseRecord } from '@dayfern/core/logic/records/parseRecord';
 import { pushRecords } from '@dayfern/core/logic/sync/pushRecords';
 import { isSyncError, SyncError } from '@dayfern/core/ports/syncRemote';
+import { findRecord } from '../records/recordStore';
 import { createRemoteRecordBuffer } from './remoteRecordBuffer';
+import { getSentRecords } from './sentRecords';
 import { loadRemote, type SyncContext } from './syncContext';
 
 export const PUSH_BATCH_SIZE = 200;
@@ -21,26 +23,32 @@ export async function pushChanges<Name extends CollectionName>(
   dirtyRecords: readonly RecordTypes[Name][],
   rejectedRecords: WeakSet<SyncedRecord>,
 ): Promise<void> {
+  const { records } = context.runtime;
+  const sentRecords = getSentRecords(context.runtime);
   const buffer = createRemoteRecordBuffer(context, name);
   // An active task can have a second copy in a history bucket, which is merged when it loads.
-  const includesPulledChanges =
-    name !== 'tasks' || context.runtime.records.state.getState().isHistoryLoaded;
+  const includesPulledChanges = name !== 'tasks' || records.state.getState().isHistoryLoaded;
   let rejectionCount = 0;
 
-  async function pushBatch(batch: readonly RecordTypes[Name][]): Promise<void> {
-    const validRecords = batch.flatMap((record) => {
-      const validRecord = parseRecord(name, record);
-      if (!validRecord) rejectedRecords.add(record);
-      return validRecord ? [validRecord] : [];
-    });
-    if (validRecords.length === 0) return;
+  /** Runs inside the transaction. A record replaced since the push began is left to the next push. */
+  function takeRecordsToSend(batch: readonly RecordTypes[Name][]): RecordTypes[Name][] {
+    const state = records.state.getState();
+    return batch
+      .filter((record) => record === findRecord(state, name, record.id))
+      .flatMap((record) => {
+        const validRecord = parseRecord(name, record);
+        (validRecord ? sentRecords : rejectedRecords).add(record);
+        return validRecord ? [validRecord] : [];
+      });
+  }
 
+  async function pushBatch(batch: readonly RecordTypes[Name][]): Promise<void> {
     const cursor = buffer.getCursor();
+    const mergedSeq = includesPulledChanges ? cursor : null;
     const remote = await loadRemote(context);
     const { remoteRecords, previousSeq, lastSeq } = await remote.runTransaction(
       context.uid,
-      (transaction) =>
-        pushRecords(transaction, name, validRecords, includesPulledChanges ? cursor : null),
+      (transaction) => pushRecords(transaction, name, takeRecordsToSend(batch), mergedSeq),
     );
     // If no other device has pushed since the cursor, there is nothing to read back.
     await buffer.addRecords(remoteRecords, previousSeq === cursor ? lastSeq : cursor);

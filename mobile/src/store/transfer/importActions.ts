@@ -8,7 +8,7 @@ import { readImportBytes } from '@dayfern/core/logic/import/readImport';
 import { summarizeImport, type ImportSummary } from '@dayfern/core/logic/import/summarizeImport';
 import type { PickedFile } from '@dayfern/core/ports/transferServices';
 import type { Runtime } from '../runtime';
-import { getSyncEngine } from '../sync/syncEngine';
+import { getSentRecords } from '../sync/sentRecords';
 import { commitPlan, loadSnapshot } from './recordSnapshot';
 import { runJobInSlices, type JobObserver } from './runJobInSlices';
 
@@ -69,18 +69,29 @@ export async function applyImport(
   return appliedImport;
 }
 
+function wasImportSent(runtime: Runtime, { records }: AppliedImport): boolean {
+  const sentRecords = getSentRecords(runtime);
+  return Object.values(records)
+    .flat()
+    .some((record) => sentRecords.has(record));
+}
+
 export async function undoImport(
   runtime: Runtime,
-  { records, previousRecords }: AppliedImport,
+  appliedImport: AppliedImport,
   observer: JobObserver = {},
 ): Promise<void> {
   const snapshot = await loadSnapshot(runtime);
-  const { status } = getSyncEngine(runtime).state.getState();
-  const job = planUndo(records, {
-    before: previousRecords,
+  const wasSent = wasImportSent(runtime, appliedImport);
+  const job = planUndo(appliedImport.records, {
+    before: appliedImport.previousRecords,
     current: snapshot,
     now: runtime.services.device.getNow(),
-    isSyncConnected: status === 'syncing' || status === 'synced',
+    wasSent,
   });
-  commitPlan(runtime, await runJobInSlices(job, observer), snapshot);
+  const plan = await runJobInSlices(job, observer);
+
+  // The first push of the import can start between two slices, which invalidates the plan.
+  if (wasSent === wasImportSent(runtime, appliedImport)) commitPlan(runtime, plan, snapshot);
+  else await undoImport(runtime, appliedImport, observer);
 }
