@@ -5,6 +5,7 @@ import { lazy, Suspense } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { activateControlsWithSpace } from './activateControlsWithSpace';
 import { createBrowserServices } from './createBrowserServices';
+import { keepChatScrollAnchored } from './keepChatScrollAnchored';
 import { keepFocusAfterSend } from './keepFocusAfterSend';
 import { manageSheetFocus } from './manageSheetFocus';
 import { findPanelContainer, MIN_WORKBENCH_WIDTH, Workbench } from './panel/Workbench';
@@ -18,6 +19,7 @@ function registerApp(): void {
   enableScreens();
   suppressClickAfterDrag();
   keepFocusAfterSend();
+  keepChatScrollAnchored();
   activateControlsWithSpace();
   manageSheetFocus();
 

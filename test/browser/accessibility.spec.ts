@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { FRESH_INSTALL_TOURS } from '../screenshots/freshInstallTours';
 import { TYPICAL_DATA } from '../screenshots/sampleData';
 import { SEEDED_TOURS } from '../screenshots/seededTours';
-import { seedStorage } from '../screenshots/seedStorage';
+import { seedSampleData } from '../screenshots/seedStorage';
 import { createTourDriver, TOUR_OPTIONS, waitForPaint } from '../screenshots/tourDriver';
 import { test } from './support/fixtures';
 
@@ -39,7 +39,7 @@ function createAuditDriver(page) {
 
 for (const [tourName, runTour] of Object.entries(SEEDED_TOURS)) {
   test(`axe finds no WCAG A or AA violation: ${tourName}`, async ({ page }) => {
-    await seedStorage(page, TYPICAL_DATA);
+    await seedSampleData(page, TYPICAL_DATA);
     await runTour(createAuditDriver(page));
   });
 }

@@ -5,7 +5,7 @@ import { openApp, THURSDAY_MORNING } from '../browser/support/app';
 import { test } from '../browser/support/fixtures';
 import { openReviews } from '../browser/support/lisa';
 import { TYPICAL_DATA } from './sampleData';
-import { seedStorage } from './seedStorage';
+import { seedSampleData } from './seedStorage';
 import { createTourDriver, TOUR_OPTIONS, waitForPaint } from './tourDriver';
 
 const WIDTH = 390;
@@ -40,7 +40,7 @@ test('the README strip', async ({ page }) => {
     await waitForPaint(page);
     screenshots.push(await page.screenshot());
   });
-  await seedStorage(page, TYPICAL_DATA);
+  await seedSampleData(page, TYPICAL_DATA);
   await openApp(page, { time: THURSDAY_MORNING });
 
   await tour.openView('Voice note', 'capture', 'Lisa heard');

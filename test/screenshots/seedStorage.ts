@@ -31,8 +31,14 @@ function saveRecords(runtime, { lists, tasks, memoryItems, reviewNote }) {
   updateSettings(runtime, { proactiveOn: true });
 }
 
-function saveChat({ database }, { message, reply, task, memoryText }) {
-  const messages = [
+export function saveMessages({ database }, messages) {
+  let pages = [];
+  for (const fields of messages)
+    pages = appendToPages(database, pages, createChatMessage(fields, SEED_TIME));
+}
+
+function saveChat(runtime, { message, reply, task, memoryText }) {
+  saveMessages(runtime, [
     { id: 'message', role: 'user', text: message },
     {
       id: 'reply',
@@ -41,10 +47,13 @@ function saveChat({ database }, { message, reply, task, memoryText }) {
       proposedTasks: [{ ...task, id: 'proposedTask', status: 'pending' }],
       proposedMemory: { id: 'proposedMemory', text: memoryText, status: 'pending' },
     },
-  ];
-  let pages = [];
-  for (const fields of messages)
-    pages = appendToPages(database, pages, createChatMessage(fields, SEED_TIME));
+  ]);
+}
+
+export function saveCaptureJobs(runtime, jobs) {
+  return getCaptureJobs(runtime).update(() =>
+    jobs.map((fields, index) => createCaptureJob(`job${index}`, fields, SEED_TIME)),
+  );
 }
 
 function saveVoiceJob(runtime, candidates) {
@@ -52,26 +61,27 @@ function saveVoiceJob(runtime, candidates) {
     ...candidate,
     isSelected: candidate.dueDate !== null,
   }));
-  const job = createCaptureJob(
-    'job',
-    { kind: 'voice', status: 'review', candidates: drafts },
-    SEED_TIME,
-  );
-  return getCaptureJobs(runtime).update(() => [job]);
+  return saveCaptureJobs(runtime, [{ kind: 'voice', status: 'review', candidates: drafts }]);
 }
 
-/** Writes `data` through the real store, and copies the result into the page's local storage. */
-export async function seedStorage(page, data) {
+/** Runs `saveData(runtime)` on the real store, and copies the result into the page's storage. */
+export async function seedStorage(page, saveData) {
   const runtime = await createTestRuntime({
     device: { ...createTestDevice(), getNow: () => SEED_TIME },
   });
   await runtime.records.loadHistory();
-  saveRecords(runtime, data);
-  saveChat(runtime, data.chat);
-  await saveVoiceJob(runtime, data.candidates);
+  await saveData(runtime);
   await runtime.database.flush();
   await page.addInitScript(
     (entries) => entries.forEach(([key, text]) => localStorage.setItem(key, text)),
     [...runtime.services.storage.values],
   );
+}
+
+export function seedSampleData(page, data) {
+  return seedStorage(page, (runtime) => {
+    saveRecords(runtime, data);
+    saveChat(runtime, data.chat);
+    return saveVoiceJob(runtime, data.candidates);
+  });
 }

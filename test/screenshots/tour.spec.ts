@@ -4,7 +4,7 @@ import { test } from '../browser/support/fixtures';
 import { FRESH_INSTALL_TOURS } from './freshInstallTours';
 import { CROWDED_DATA, TYPICAL_DATA } from './sampleData';
 import { SEEDED_TOURS } from './seededTours';
-import { seedStorage } from './seedStorage';
+import { seedSampleData } from './seedStorage';
 import { COLOR_SCHEMES, createTourDriver, TOUR_OPTIONS, waitForPaint } from './tourDriver';
 
 // A tour continues in the last viewport.
@@ -34,7 +34,7 @@ function createScreenshotDriver(page, dataName) {
 for (const [dataName, data] of Object.entries({ typical: TYPICAL_DATA, crowded: CROWDED_DATA })) {
   for (const [tourName, runTour] of Object.entries(SEEDED_TOURS)) {
     test(`${tourName} with ${dataName} data`, async ({ page }) => {
-      await seedStorage(page, data);
+      await seedSampleData(page, data);
       await runTour(createScreenshotDriver(page, dataName));
     });
   }

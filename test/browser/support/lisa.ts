@@ -13,7 +13,7 @@ export function getMessageField(app) {
   return app.getByRole('textbox', { name: 'Message Lisa' });
 }
 
-/** `speaker` is "You" or "Lisa". The newest message is first. */
+/** `speaker` is "You" or "Lisa". */
 export function getMessages(app, speaker) {
   return app.getByRole('group', { name: speaker, exact: true });
 }

@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@dayfern/core/domain/chatMessage';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useCallback, useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import {
   appendUserMessage,
@@ -9,11 +9,15 @@ import {
   requestChatReply,
 } from '../../store/chat/chatActions';
 import { getChatHistory } from '../../store/chat/chatHistory';
+import { useSettings } from '../../store/hooks';
 import { useRuntime } from '../../store/runtime';
 import { chatStrings } from '../../strings/chat';
 import { commonStrings } from '../../strings/common';
+import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
-import { Screen } from '../../ui/Screen';
+import { Notice } from '../../ui/Notice';
+import { Screen, ScreenScrollView } from '../../ui/Screen';
+import { contentColumn, spacing } from '../../ui/theme';
 import { useCompanionRequest } from '../companion/useCompanionRequest';
 import { ChatComposer } from './ChatComposer';
 import { ChatThread } from './ChatThread';
@@ -22,7 +26,8 @@ import { openChatMenu } from './openChatMenu';
 export function ChatScreen(): ReactNode {
   const runtime = useRuntime();
   const history = getChatHistory(runtime);
-  const isLoaded = useStore(history.state, (state) => state.isLoaded);
+  const { messages, isLoaded, hasLoadFailed } = useStore(history.state);
+  const { tone } = useSettings();
   const request = useCompanionRequest('chat', requestChatReply);
   const { start: startRequest } = request;
   const reply = request.status === 'answered' ? request.reply : undefined;
@@ -67,7 +72,24 @@ export function ChatScreen(): ReactNode {
         <ChatComposer canSend={isLoaded && request.status !== 'thinking'} onSend={sendMessage} />
       }
     >
-      <ChatThread request={request} onRetry={retryMessage} />
+      {hasLoadFailed && (
+        <View style={styles.loadFailure}>
+          <Notice
+            message={chatStrings.loadFailed}
+            action={{ label: commonStrings.retry, onPress: history.loadOlderMessages }}
+          />
+        </View>
+      )}
+      {messages.length > 0 && <ChatThread request={request} onRetry={retryMessage} />}
+      {isLoaded && messages.length === 0 && (
+        <ScreenScrollView>
+          <EmptyState message={chatStrings.empty[tone]} />
+        </ScreenScrollView>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  loadFailure: { ...contentColumn, paddingVertical: spacing.lg },
+});

@@ -1,108 +1,88 @@
 import type { ChatMessage } from '@dayfern/core/domain/chatMessage';
-import type { DayString } from '@dayfern/core/domain/time';
-import { isFirstMessageOfDay } from '@dayfern/core/logic/chat/chatDays';
 import { isUnanswered } from '@dayfern/core/logic/chat/chatTurns';
-import { toDayString } from '@dayfern/core/logic/days';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type NativeScrollEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { getChatHistory } from '../../store/chat/chatHistory';
-import { useDateFormatter, useSettings } from '../../store/hooks';
 import { useRuntime } from '../../store/runtime';
 import { chatStrings } from '../../strings/chat';
-import { commonStrings } from '../../strings/common';
-import { EmptyState } from '../../ui/EmptyState';
-import { Notice } from '../../ui/Notice';
-import { ScreenScrollView } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { contentColumn, spacing } from '../../ui/theme';
 import { RequestStatus } from '../companion/RequestStatus';
 import type { RequestHandle } from '../companion/useCompanionRequest';
-import { CompanionMessage } from './CompanionMessage';
-import { UserMessage } from './UserMessage';
+import { MessageRow } from './MessageRow';
+import { useScrollPinnedToEnd } from './useScrollPinnedToEnd';
 
-function DayLabel({ day }: { day: DayString }): ReactNode {
-  return (
-    <Text variant="caption" color="muted" isCentered style={styles.dayLabel}>
-      {useDateFormatter().formatRelativeDay(day)}
-    </Text>
-  );
-}
+// Child 0 is a day label, which unmounts when older messages of the same day load.
+const SCROLL_ANCHOR = { minIndexForVisible: 1 };
 
 type Props = { request: RequestHandle<unknown>; onRetry: (message: ChatMessage) => void };
 
+/**
+ * The loaded pages of the history, oldest first. An inverted list would reverse the order for screen
+ * readers and the Tab key.
+ */
 export function ChatThread({ request, onRetry }: Props): ReactNode {
   const history = getChatHistory(useRuntime());
-  const { messages, isLoaded, hasLoadFailed } = useStore(history.state);
-  const { tone } = useSettings();
-  const listRef = useRef<FlatList<ChatMessage>>(null);
+  const { messages, hasLoadFailed } = useStore(history.state);
+  const windowHeight = useWindowDimensions().height;
+  const scrollRef = useRef<ScrollView>(null);
+  const { isPositioned, pinToEnd, scrollToEndIfPinned, trackScroll } =
+    useScrollPinnedToEnd(scrollRef);
   const isThinking = request.status === 'thinking';
 
   useEffect(() => {
-    if (isThinking) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [isThinking]);
+    if (isThinking) pinToEnd();
+  }, [isThinking, pinToEnd]);
 
-  const loadFailure = hasLoadFailed ? (
-    <Notice
-      message={chatStrings.loadFailed}
-      action={{ label: commonStrings.retry, onPress: history.loadOlderMessages }}
-    />
-  ) : null;
-
-  if (messages.length === 0) {
-    return (
-      <ScreenScrollView>
-        {loadFailure}
-        {isLoaded && <EmptyState message={chatStrings.empty[tone]} />}
-      </ScreenScrollView>
-    );
+  function loadOlderIfNearStart(distanceFromStart: number): void {
+    if (distanceFromStart < windowHeight && !hasLoadFailed) void history.loadOlderMessages();
   }
 
-  function renderMessage({ item, index: rowIndex }: ListRenderItemInfo<ChatMessage>): ReactElement {
-    const index = messages.length - 1 - rowIndex;
+  function handleScroll(event: NativeScrollEvent): void {
+    trackScroll(event);
+    loadOlderIfNearStart(event.contentOffset.y);
+  }
+
+  function handleContentSizeChange(_width: number, height: number): void {
+    scrollToEndIfPinned();
+    // Content that is shorter than the viewport fires no scroll event. A hidden tab has no height.
+    if (height > 0) loadOlderIfNearStart(height);
+  }
+
+  function canRetry(index: number): boolean {
     // RequestStatus offers Retry for the newest message after a failure.
-    const hasFailureNotice = rowIndex === 0 && request.status === 'failed';
-    const canRetry = !isThinking && !hasFailureNotice && isUnanswered(messages, index);
-    return (
-      <View>
-        {isFirstMessageOfDay(item, messages[index - 1]) && (
-          <DayLabel day={toDayString(item.createdAt)} />
-        )}
-        {item.role === 'user' ? (
-          <UserMessage message={item} onRetry={canRetry ? onRetry : undefined} />
-        ) : (
-          <CompanionMessage message={item} />
-        )}
-      </View>
-    );
+    const hasFailureNotice = index === messages.length - 1 && request.status === 'failed';
+    return !isThinking && !hasFailureNotice && isUnanswered(messages, index);
   }
 
   return (
-    <FlatList
-      ref={listRef}
-      inverted
+    <ScrollView
+      ref={scrollRef}
       role="region"
       aria-label={chatStrings.thread}
       tabIndex={0}
-      data={[...messages].reverse()}
-      renderItem={renderMessage}
-      ListHeaderComponent={<RequestStatus request={request} />}
-      ListFooterComponent={loadFailure}
-      ListFooterComponentStyle={styles.loadFailure}
-      onEndReached={history.loadOlderMessages}
-      onEndReachedThreshold={1}
-      windowSize={5}
-      // Android's default clipping is unreliable with the transform of an inverted list.
-      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+      maintainVisibleContentPosition={SCROLL_ANCHOR}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+      onLayout={scrollToEndIfPinned}
+      onContentSizeChange={handleContentSizeChange}
+      contentContainerStyle={[styles.content, !isPositioned && styles.hidden]}
+    >
+      {messages.map((message, index) => (
+        <MessageRow
+          key={message.id}
+          message={message}
+          previousMessage={messages[index - 1]}
+          onRetry={canRetry(index) ? onRetry : undefined}
+        />
+      ))}
+      <RequestStatus request={request} />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  // The list is inverted, so its end and its bottom padding are at the top of the screen.
-  content: { ...contentColumn, flexGrow: 1, justifyContent: 'flex-end', paddingBottom: spacing.lg },
-  dayLabel: { paddingBottom: spacing.md },
-  loadFailure: { paddingBottom: spacing.md },
+  content: { ...contentColumn, paddingTop: spacing.lg },
+  hidden: { opacity: 0 },
 });

@@ -1,6 +1,6 @@
 import type { ChatMessage } from '@dayfern/core/domain/chatMessage';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { chatStrings } from '../../strings/chat';
 import { Icon } from '../../ui/Icon';
@@ -9,11 +9,7 @@ import { createThemedStyles, radii, sizes, spacing } from '../../ui/theme';
 import { MemoryProposalCard } from './MemoryProposalCard';
 import { TaskProposalCard } from './TaskProposalCard';
 
-export const CompanionMessage = memo(function CompanionMessage({
-  message,
-}: {
-  message: ChatMessage;
-}): ReactNode {
+export function CompanionMessage({ message }: { message: ChatMessage }): ReactNode {
   const styles = useStyles();
   const { id, text, proposedTasks, proposedMemory } = message;
   return (
@@ -34,7 +30,7 @@ export const CompanionMessage = memo(function CompanionMessage({
       </View>
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
   message: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.md },

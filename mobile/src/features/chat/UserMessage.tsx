@@ -1,6 +1,6 @@
 import type { ChatMessage } from '@dayfern/core/domain/chatMessage';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { chatStrings } from '../../strings/chat';
 import { commonStrings } from '../../strings/common';
@@ -14,7 +14,7 @@ type Props = {
   onRetry?: (message: ChatMessage) => void;
 };
 
-export const UserMessage = memo(function UserMessage({ message, onRetry }: Props): ReactNode {
+export function UserMessage({ message, onRetry }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View role="group" aria-label={chatStrings.speakers.user} style={styles.message}>
@@ -33,7 +33,7 @@ export const UserMessage = memo(function UserMessage({ message, onRetry }: Props
       )}
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles((colors) => ({
   message: { alignItems: 'flex-end', paddingBottom: spacing.md },
