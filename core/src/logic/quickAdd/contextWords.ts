@@ -5,17 +5,19 @@ function createWordSet(words: string): ReadonlySet<string> {
 
 export const SEPARATORS = createWordSet('. , ; : - ( ) [ ] ! ?');
 
+export const DETERMINERS = createWordSet('a an the my our your his her their some');
+
 /** After these, a date describes something other than the task: "notes from Monday". */
 export const DESCRIPTION_MARKERS = createWordSet(`
   a an the my our your his their its any some every each last past previous that next other
   of for from to about re regarding since until till til through after in into than as like vs
-  except not is are was were be been called named titled say says twice times under sub beat
+  and or with except not is are was were be been say says twice times under sub beat
   1st 2nd 3rd 4th
 `);
 
 /** Before "on", "at" or "by" these take the date as their object: "decide on Friday". */
 export const PREPOSITION_HEADS = createWordSet(`
-  look looking click tap decide agree settle reflect focus comment vote based closed open opens
+  look looking click tap decide agree settle reflect focus comment vote open opens
   closes hours timetable availability weather traffic
 `);
 
@@ -25,16 +27,13 @@ export const PLANNING_VERBS = createWordSet(`
   celebrate spell discuss suggest propose
 `);
 
-/** With one of these first, the date is when not to do something: "stop working weekends". */
-export const NEGATING_VERBS = createWordSet('stop quit avoid no never');
-
 /** After one of these, a month name can be a person: "call April first". */
 export const CONTACT_VERBS = createWordSet(
   'ask call email give message owe phone ring tell text meet pay see visit pick',
 );
 
 /** After one of these, a name is a person or a venue: "lunch with Jo". */
-export const NAME_PREPOSITIONS = createWordSet('with w/ at to in for from and');
+export const NAME_PREPOSITIONS = createWordSet('with w/ at to in from and');
 
 /** These turn the weekday after them into a name: "Black Friday". */
 export const DAY_NAME_MODIFIERS = createWordSet(`
@@ -45,31 +44,23 @@ export const DAY_NAME_MODIFIERS = createWordSet(`
 
 /** These label the number after them: "chapter 3/12", "flat 4a". */
 export const NUMBER_LABELS = createWordSet(`
-  chapter chapters page pages sizes part section verse psalm question exercise lesson unit step level episode season
-  version size room flat apt apartment seat gate platform row form score ratio scale pace
-  timestamp cost costs
-`);
-
-/** With one of these first, "by 2" is an amount. */
-export const CHANGE_VERBS = createWordSet(`
-  increase decrease reduce raise lower multiply divide shorten lengthen extend widen scale cut bump
-  shift offset indent
+  chapter chapters page pages sizes part section verse psalm question exercise lesson unit step
+  level episode season version size room flat apt apartment seat gate platform row form score ratio
+  scale pace timestamp cost costs
 `);
 
 /** With one of these first or directly before it, "at 5" is an amount. */
 export const AMOUNT_WORDS = createWordSet(`
-  cap capped keep sell price priced rate rated value valued thermostat volume brightness limit
-  temperature pressure dial speed fridge shares stock stuck stopped
+  cap keep sell price rate value thermostat volume brightness limit temperature pressure dial speed
+  fridge shares stock
 `);
 
 /** With one of these in the title, "at 1:30" is a position in a recording. */
 export const RECORDING_NOUNS = createWordSet('video clip recording footage audio track song solo');
 
-/** A plain weekday or date after one of these is in the past: "photos taken on Sunday". */
-export const PAST_VERBS = createWordSet(`
-  taken bought sent received ordered dated issued missed discussed met said mentioned placed born
-  happened borrowed arrived lost found made left
-`);
+export const IRREGULAR_PARTICIPLES = createWordSet(
+  'taken given written broken bought sold paid sent met said born lost found made left stuck',
+);
 
 /** With one of these after it, a leading date names a document: "9am meeting notes". */
 export const DOCUMENT_NOUNS = createWordSet(`
@@ -77,8 +68,8 @@ export const DOCUMENT_NOUNS = createWordSet(`
   checklist recipe recipes plans planning budget menu show carry
 `);
 
-/** With one of these in the title, "in 30 minutes" is a goal. */
-export const GOAL_WORDS = createWordSet('learn master solve lose 5k 10k mile marathon');
+/** With one of these first, "in 30 days" is a goal. */
+export const GOAL_VERBS = createWordSet('learn master solve lose');
 
 /** With one of these first, capitalized words are the name of a work or a publication. */
 export const MEDIA_VERBS = createWordSet(`
@@ -102,11 +93,11 @@ export const FUNCTION_WORDS = createWordSet(`
   hopefully definitely urgent urgently online 1st don't don’t remember ok okay thanks
 `);
 
-/** After a leading date, these start the task itself: "Friday call the bank". */
+/** The most common first words of a task: "Friday call the bank", "finish by 5". */
 export const TASK_VERBS = createWordSet(`
   ask book bring buy call cancel check clean collect cook do drop email feed fetch file finish fix
-  get go make meet message mow order pack pay phone pick post prepare print put remind renew return
-  ring see send start submit take text tidy visit wash water write
+  get go leave make meet message mow order pack pay phone pick post prepare print put remind renew
+  reply return ring see send start submit take text tidy visit wash water write
 `);
 
 export const MORNING_WORDS = createWordSet('breakfast wake alarm sunrise morning');

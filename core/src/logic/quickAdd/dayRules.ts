@@ -190,6 +190,11 @@ export const DAY_RULES: PhraseRule[] = [
           date.getDate() === getDaysInMonth(date) && date.getMonth() === toMonthIndex(month),
       ),
   ),
+  defineDayRule(
+    MEDIUM_CONFIDENCE,
+    `(?:(?:at )?the )?(?:start|beginning) of (?:(${MONTH})|next week)`,
+    ([month], context) => resolveDay(month ? `1 ${month}` : 'next mon', context),
+  ),
   ...Object.entries(FIXED_HOLIDAYS).map(([name, date]) =>
     defineDayRule(LOW_CONFIDENCE, name, (_, context) => resolveDay(date, context)),
   ),

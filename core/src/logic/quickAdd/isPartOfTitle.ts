@@ -1,120 +1,104 @@
 import {
   AMOUNT_WORDS,
-  CHANGE_VERBS,
   CLAUSE_MARKERS,
-  CONTACT_VERBS,
-  DAY_NAME_MODIFIERS,
   DESCRIPTION_MARKERS,
-  GOAL_WORDS,
-  MEDIA_VERBS,
-  NAME_PREPOSITIONS,
-  NEGATING_VERBS,
+  DETERMINERS,
+  FUNCTION_WORDS,
+  GOAL_VERBS,
+  IRREGULAR_PARTICIPLES,
   NUMBER_LABELS,
-  PAST_VERBS,
   PLANNING_VERBS,
   PREPOSITION_HEADS,
   RECORDING_NOUNS,
   SEPARATORS,
+  TASK_VERBS,
 } from './contextWords';
-import type { Phrase } from './findPhrases';
-import { HIGH_CONFIDENCE, LOW_CONFIDENCE, MEDIUM_CONFIDENCE } from './phraseRule';
+import { isPartOfName } from './isPartOfName';
+import type { PhraseContext } from './phraseContext';
+import { HIGH_CONFIDENCE, LOW_CONFIDENCE } from './phraseRule';
 import { getWord, startsInUpperCase, type Token } from './tokenizeText';
-import { MONTH, WEEKDAY } from './vocabulary';
 
-type PhraseContext = {
-  phrase: Phrase;
-  tokens: readonly Token[];
-  phraseTokens: readonly Token[];
-  /** The normalized text of the phrase. */
-  words: string;
-  previousWord: string;
-  /** The first word of the title, which is usually its verb. */
-  verb: string;
-};
+const NEGATION = /^(?:no|never|avoid|(?:don['’]t|do not)(?! forget)|(?:stop|quit) \w+ing)\b/;
+const SECOND_SUBJECT = / (?:i|we|he|she|they)(?:['’]\w+)? | \S+ that \S+ \S/;
+const OBLIGATION = /\b(?:i|we) (?:need|have to|must|should)\b/;
+const DISTANCE = /^(?:\d*km?|miles?|marathon)$/;
+const PREPOSITIONAL_OBJECT = / (?:for|about) (?:the \S+|\w{3,}ing)$/;
 
-const CALENDAR_NAME = new RegExp(`^(?:${WEEKDAY}|${MONTH})$`);
-const FULL_WEEKDAY = new RegExp(`^${WEEKDAY}(?<=day)s?$`);
+/** The tokens from the last separator up to the phrase. */
+function listClauseTokens({ phrase, tokens }: PhraseContext): Token[] {
+  let startIndex = phrase.startIndex;
+  while (startIndex > 0 && !SEPARATORS.has(getWord(tokens, startIndex - 1))) startIndex -= 1;
+  return tokens.slice(startIndex, phrase.startIndex);
+}
 
-/** "Notes from Monday", "the 3pm", "decide on Friday", "photos taken on Sunday". */
-function isDescription({ phrase, tokens, words, previousWord }: PhraseContext): boolean {
+function getClauseText(context: PhraseContext): string {
+  return listClauseTokens(context)
+    .map((token) => token.normalized)
+    .join(' ');
+}
+
+/** "Notes from Monday", "the 3pm", "decide on Friday", "gift for the party on Sunday". */
+function isDescription(context: PhraseContext): boolean {
+  const { phrase, tokens, words, previousWord, isAlone } = context;
   // In "hand it in tomorrow" and "take vitamin A tomorrow", the previous word ends the task.
   const followsTask =
     (['in', 'that', 'through'].includes(previousWord) ||
       tokens[phrase.startIndex - 1]?.source === 'A') &&
     (phrase.hasPrefix || phrase.confidence > LOW_CONFIDENCE);
-  const isPlainDay = phrase.field === 'dueDate' && phrase.confidence < HIGH_CONFIDENCE;
   return (
     (DESCRIPTION_MARKERS.has(previousWord) && !followsTask) ||
     (words.startsWith('from ') && phrase.field === 'dueDate') ||
     (PREPOSITION_HEADS.has(previousWord) && /^(?:on|at) /.test(words)) ||
-    (PAST_VERBS.has(previousWord) && isPlainDay && !/^(?:by|before) /.test(words))
+    (isAlone && words.startsWith('on ') && PREPOSITIONAL_OBJECT.test(getClauseText(context)))
   );
 }
 
-/** "Plan next week", "stop working weekends", "book 3 Saturdays". */
-function isObjectOfVerb({ phrase, words, previousWord, verb }: PhraseContext): boolean {
-  if (phrase.hasPrefix || /^(?:in|within|at|over|every|each) /.test(words)) return false;
-  if (phrase.field !== 'repeat') return phrase.startIndex === 1 && PLANNING_VERBS.has(verb);
-  return NEGATING_VERBS.has(verb) || (/^\d+$/.test(previousWord) && words.endsWith('s'));
+/** "Photos taken on Sunday", "clock stopped at 3", but not "get the car serviced Friday". */
+function followsPastParticiple(context: PhraseContext): boolean {
+  const { phrase, tokens, words, previousWord, verb } = context;
+  const isParticiple =
+    (/^\w{2,}[^e]ed$/.test(previousWord) || IRREGULAR_PARTICIPLES.has(previousWord)) &&
+    !startsInUpperCase(tokens[phrase.startIndex - 1]);
+  const isFuture =
+    phrase.confidence === HIGH_CONFIDENCE ||
+    /^(?:by|before|due) /.test(words) ||
+    ['get', 'have'].includes(verb);
+  return isParticiple && !isFuture;
 }
 
-function isPlainWeekday({ phrase, words }: PhraseContext): boolean {
-  return phrase.confidence === MEDIUM_CONFIDENCE && /^\w+days?\b/.test(words);
+/** "Plan next week", "make today count", "feed Wednesday the cat", "convert 3pm to UTC". */
+function isObjectOfVerb({ phrase, words, nextWord, verb, isAlone }: PhraseContext): boolean {
+  const isAdverbial =
+    phrase.hasPrefix || phrase.field === 'repeat' || /^(?:in|within|at|over) /.test(words);
+  if (phrase.startIndex !== 1 || isAdverbial) return false;
+  if (PLANNING_VERBS.has(verb)) return true;
+
+  const isNounPhrase =
+    phrase.confidence < HIGH_CONFIDENCE && (words.startsWith('the ') || nextWord === 'to');
+  const precedesComplement =
+    /^[a-z]/.test(nextWord) && (DETERMINERS.has(nextWord) || !FUNCTION_WORDS.has(nextWord));
+  return isAlone && (isNounPhrase || (TASK_VERBS.has(verb) && precedesComplement));
 }
 
-/** "Black Friday", "call April first". */
-function isKnownName(context: PhraseContext): boolean {
-  const { words, previousWord } = context;
-  if (isPlainWeekday(context)) return DAY_NAME_MODIFIERS.has(previousWord);
-  return CONTACT_VERBS.has(previousWord) && /^(?:jan|april|may|june|august) 1st$/.test(words);
-}
-
-/** Whether the name before `phrase` is a person or a venue: "call Aunt Jo", "lunch at Rudy's". */
-function followsPersonOrVenue({ phrase, tokens }: PhraseContext): boolean {
-  let index = phrase.startIndex - 2;
-  while (index > 0 && (startsInUpperCase(tokens[index]) || getWord(tokens, index) === 'up'))
-    index -= 1;
-  const wordBeforeName = getWord(tokens, index);
-  return CONTACT_VERBS.has(wordBeforeName) || NAME_PREPOSITIONS.has(wordBeforeName);
-}
-
-/** "Plan Fish Friday", "cover Jo's Thursdays". A time after the weekday shows that it is a day. */
-function continuesNounPhrase(context: PhraseContext): boolean {
-  const { phrase, tokens, phraseTokens, words, previousWord } = context;
-  const precedesTime = /^(?:\d|at$|noon$)/.test(getWord(tokens, phrase.endIndex));
-  if (!FULL_WEEKDAY.test(words) || phrase.startIndex < 2 || precedesTime) return false;
-
-  const continuesName =
-    /^[A-Z][a-z]/.test(tokens[phrase.startIndex - 1]?.source ?? '') &&
-    startsInUpperCase(phraseTokens[0]);
-  return (continuesName || /['’]s$/.test(previousWord)) && !followsPersonOrVenue(context);
-}
-
-/** "Retake SAT", "Read USA Today", "Watch Gone in 60 Seconds", "Study Romans 8:15". */
-function isCapitalizedName(context: PhraseContext): boolean {
-  const { phrase, tokens, phraseTokens, words, verb } = context;
-  if (phraseTokens[0]?.source === 'SAT') return tokens.some(({ source }) => /[a-z]/.test(source));
-  if (!startsInUpperCase(tokens[phrase.startIndex - 1])) return false;
-
-  const followsProperNoun = phrase.startIndex > 1;
-  const isTitleCase = phraseTokens.some(
-    ({ source, normalized }) => /^[A-Z][a-z]/.test(source) && !CALENDAR_NAME.test(normalized),
+/** "Chair Dad sat on", "get wed in Scotland". */
+function isVerb({ phraseTokens, words, nextWord, isAlone }: PhraseContext): boolean {
+  return (
+    isAlone &&
+    ['sat', 'wed'].includes(words) &&
+    !startsInUpperCase(phraseTokens[0]) &&
+    ['on', 'in'].includes(nextWord)
   );
-  if (isTitleCase) {
-    // Some users capitalize every word, as in "Call Mum Tomorrow".
-    const isDeliberate = words.endsWith('ly') || tokens.some(({ source }) => /^[a-z]/.test(source));
-    return MEDIA_VERBS.has(verb) || (followsProperNoun && isDeliberate);
-  }
-  if (/^(?:[1-9]|1[0-2]):\d+$/.test(words))
-    return followsProperNoun && !followsPersonOrVenue(context);
-  return isPlainWeekday(context) && /(?:watch|read|stream)$/.test(verb);
 }
 
-/** "Chapter 3/12", "2 by 4", "keep volume at 7", "trim clip at 1:30", "run 5k in 30 minutes". */
-function isQuantity({ phrase, tokens, words, previousWord, verb }: PhraseContext): boolean {
-  if (/^\d[\d:/]*[ap]?$/.test(words)) return NUMBER_LABELS.has(previousWord);
+/** "Page 3/12", "beat 20:00 for 5k", "trim hedge by 2", "set volume at 7", "run 5k in 30 minutes". */
+function isQuantity(context: PhraseContext): boolean {
+  const { phrase, tokens, words, previousWord, verb, isAlone } = context;
+  if (/^\d[\d:/]*[ap]?$/.test(words))
+    return NUMBER_LABELS.has(previousWord) || (isAlone && /^[a-z]/.test(context.nextWord));
   if (/^by [\d./]+$/.test(words) && phrase.confidence === LOW_CONFIDENCE) {
-    return CHANGE_VERBS.has(verb) || (phrase.field === 'dueTime' && /^\d+$/.test(previousWord));
+    const isDimension = phrase.field === 'dueTime' && /^\d+$/.test(previousWord);
+    const canBeFactor = isAlone && /^by (?:[\d.]+|[1-3]\/[2-4])$/.test(words);
+    return isDimension || (canBeFactor && phrase.startIndex > 1 && !TASK_VERBS.has(verb));
   }
   if (/^(?:at|around) [\d.]+$/.test(words))
     return AMOUNT_WORDS.has(verb) || AMOUNT_WORDS.has(previousWord);
@@ -123,39 +107,37 @@ function isQuantity({ phrase, tokens, words, previousWord, verb }: PhraseContext
       .slice(phrase.startIndex - 1)
       .some(({ normalized }) => RECORDING_NOUNS.has(normalized));
   }
-  return words.startsWith('in ') && tokens.some(({ normalized }) => GOAL_WORDS.has(normalized));
+  return words.startsWith('in ') && (DISTANCE.test(previousWord) || GOAL_VERBS.has(verb));
 }
 
-/** "Ask if they open on Sunday", "ask about paying annually". */
-function isInSubordinateClause({ phrase, tokens }: PhraseContext): boolean {
-  for (let index = phrase.startIndex - 1; index >= 0; index -= 1) {
-    if (SEPARATORS.has(getWord(tokens, index))) return false;
-    const isProperNoun = index > 0 && startsInUpperCase(tokens[index]);
-    if (CLAUSE_MARKERS.has(getWord(tokens, index)) && !isProperNoun) return true;
-    if (getWord(tokens, index) === 'about' && getWord(tokens, index + 1).endsWith('ing'))
-      return phrase.field === 'repeat';
-  }
-  return false;
+/** "Ask if they open on Sunday", "tell Jo we arrive Friday", "ask about paying annually". */
+function isInSubordinateClause(context: PhraseContext): boolean {
+  const clauseText = getClauseText(context);
+  const hasMarker = listClauseTokens(context).some(
+    (token) =>
+      CLAUSE_MARKERS.has(token.normalized.replace(/['’]s$/, '')) &&
+      (token.start === 0 || !startsInUpperCase(token)),
+  );
+  const hasGerund = / (?:about|to|into) \w{3,}ing\b/.test(clauseText);
+  const hasSecondSubject = SECOND_SUBJECT.test(clauseText) && !OBLIGATION.test(clauseText);
+  return hasMarker || hasSecondSubject || (hasGerund && context.words.endsWith('ly'));
 }
 
-/** True if the words before `phrase` show that it does not say when to do the task. */
-export function isPartOfTitle(phrase: Phrase, tokens: readonly Token[]): boolean {
-  const phraseTokens = tokens.slice(phrase.startIndex, phrase.endIndex);
-  const context = {
-    phrase,
-    tokens,
-    phraseTokens,
-    words: phraseTokens.map((token) => token.normalized).join(' '),
-    previousWord: getWord(tokens, phrase.startIndex - 1),
-    verb: getWord(tokens, 0),
-  };
+/** "No meetings on Wednesdays", "stop waking at 4". */
+function isNegated(context: PhraseContext): boolean {
+  return NEGATION.test(getClauseText(context));
+}
+
+/** True if the words around the phrase show that it does not say when to do the task. */
+export function isPartOfTitle(context: PhraseContext): boolean {
   return [
     isDescription,
+    followsPastParticiple,
     isObjectOfVerb,
-    isKnownName,
-    continuesNounPhrase,
-    isCapitalizedName,
+    isVerb,
+    isPartOfName,
     isQuantity,
     isInSubordinateClause,
+    isNegated,
   ].some((check) => check(context));
 }

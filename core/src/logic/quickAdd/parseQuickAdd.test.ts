@@ -27,6 +27,14 @@ describe('days and times', () => {
     ['Pick up Sam Friday', 'Pick up Sam', '2027-01-08', null],
     ["Dinner at Jo's Friday", "Dinner at Jo's", '2027-01-08', null],
     ['Interview Lena Friday 3pm', 'Interview Lena', '2027-01-08', '15:00'],
+    ['Saturday paint the shed', 'paint the shed', '2027-01-09', null],
+    ['Get the car serviced Monday', 'Get the car serviced', '2027-01-11', null],
+    ["Don't forget the cake on Saturday", "Don't forget the cake", '2027-01-09', null],
+    ['Renew permit beginning of February', 'Renew permit', '2027-02-01', null],
+    ['Ring Pat in two and a half hours', 'Ring Pat', '2027-01-07', '11:30'],
+    ['Ring Pat 2 hours from now', 'Ring Pat', '2027-01-07', '11:00'],
+    ['Oh and I need to call Jo tomorrow', 'Oh and I need to call Jo', '2027-01-08', null],
+    ['Walk Dog Tomorrow', 'Walk Dog', '2027-01-08', null],
     ['Workshop 11-1pm', 'Workshop', '2027-01-07', '11:00'],
   ])('"%s"', (text, title, dueDate, dueTime) => {
     expect(parseText(text)).toStrictEqual({ title, dueDate, dueTime, repeat: null });
@@ -83,6 +91,10 @@ describe('repeats', () => {
     expect(parseText(`Bins out ${phrase}`)).toMatchObject({ title: 'Bins out', dueDate, repeat });
   });
 
+  test('a capitalized plural weekday after a name is a repeat', () => {
+    expect(parseText('Call Gran on Sundays').repeat).toMatchObject({ weekdays: [0] });
+  });
+
   test('a rule for the 31st keeps its day when it starts in a short month', () => {
     expect(
       parseText('Invoice on the 31st of every month', { now: new Date(2027, 1, 3) }),
@@ -109,7 +121,18 @@ test.each([
   'Call Tuesday or Wednesday',
   'Sunday lunch at 1',
   'Plan Fish Friday',
-  "Cover Jo's Thursdays",
+  "Cover Jo's Thursday",
+  'Propose summer Fridays',
+  'Parcel posted on Monday',
+  'Gift for the party on Sunday',
+  'Tell Mum we arrive Friday',
+  'No meetings on Wednesdays',
+  'Make today count',
+  'Trim hedge by 2',
+  'Fix chair Dad sat on',
+  'Call Thu about the lease',
+  'July 4 flags',
+  'Sunday in the Park tickets',
 ])('"%s" stays unchanged', (title) => {
   expect(parseText(title)).toStrictEqual({ title, dueDate: null, dueTime: null, repeat: null });
 });

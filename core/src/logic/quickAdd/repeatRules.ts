@@ -121,6 +121,8 @@ export const REPEAT_RULES: PhraseRule[] = [
     `(?:(every other|every 2nd|(?:on )?alternate)|${EVERY}) (${WEEKDAY_SET})`,
     ([other, weekdaySet]) => resolveInterval([other, 'week', weekdaySet]),
   ),
+  // One plural alone usually ends a noun phrase: "summer Fridays", "give up weekends".
+  defineRepeatRule(LOW_CONFIDENCE, `(weekends|${WEEKDAY}(?<=day)s)`, resolveWeekly),
   defineRepeatRule(
     MEDIUM_CONFIDENCE,
     `(${WEEKDAY_GROUP}s|weekday(?= ${DAY_PERIOD}s)|${WEEKDAY}(?:(?<=day)s${NEXT_WEEKDAY}{0,6}|(?= ${DAY_PERIOD}s)))`,

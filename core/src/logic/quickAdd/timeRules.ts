@@ -5,6 +5,7 @@ import {
   HIGH_CONFIDENCE,
   LOW_CONFIDENCE,
   MEDIUM_CONFIDENCE,
+  type ParseContext,
   type PhraseRule,
   type PhraseValue,
 } from './phraseRule';
@@ -15,6 +16,8 @@ const HOUR_24 = '(?:[01]?\\d|2[0-3])';
 const MINUTE = '[0-5]\\d';
 const MERIDIEM = `(?: ?| in the | at )([ap]m|(?<=the |at )${DAY_PERIOD})`;
 const AFTER_PREPOSITION_OR_DAY = `(?<=(?:^| )(?:at|by|around|about|before|(?:today|tomorrow|tonight|${WEEKDAY})(?: ${DAY_PERIOD})?) )`;
+const DURATION =
+  '(?:an hour and a half|\\d and a half hours|(?:\\d|an) hours? (?:and )?\\d\\d? minutes|(?:\\d{1,3}(?:\\.5)?|an?|half an|a couple(?: of)?) (?:hour|minute)s?|\\d{1,3}(?:h|hrs?|m|mins?))';
 
 function createTime(hourText = '', minuteText = '0', dayPeriod?: string): PhraseValue {
   const hour = Number(hourText);
@@ -38,7 +41,8 @@ function resolveSpokenTime([amount, direction, hour, dayPeriod]: (
   string | undefined
 )[]): PhraseValue {
   const minuteCount = Number(amount?.replace('half', '30').replace('quarter', '15'));
-  if (direction !== 'to') return createTime(hour, `${minuteCount}`, dayPeriod);
+  if (direction !== 'to' && direction !== 'till')
+    return createTime(hour, `${minuteCount}`, dayPeriod);
   // "Quarter to 12" is before noon, whichever period follows it.
   const period = hour === '12' && dayPeriod === 'pm' ? 'am' : dayPeriod;
   return createTime(`${Number(hour) - 1 || 12}`, `${60 - minuteCount}`, period);
@@ -53,6 +57,19 @@ function resolveRangeStart([hour, minute, period, endHour, endPeriod]: (
   return createTime(hour, minute, period ?? (crossesNoon ? oppositePeriod : endPeriod));
 }
 
+function resolveDuration(
+  [durationAfter, durationBefore = '']: (string | undefined)[],
+  { now }: ParseContext,
+): PhraseValue | null {
+  const duration = (durationAfter ?? durationBefore)
+    .replace('an hour and a half', '1.5 hours')
+    .replace(' and a half', '.5');
+  const date = getDateParser().parseDate(`in ${duration}`, now);
+  if (!date) return null;
+  const time = { hour: date.getHours(), minute: date.getMinutes(), is24Hour: true };
+  return { day: toDayString(date), time };
+}
+
 /** Of two rules that match the same words, the earlier one applies. */
 export const TIME_RULES: PhraseRule[] = [
   defineClockRule(MEDIUM_CONFIDENCE, `(${HOUR_24})(?:[:. ]?(${MINUTE}))?(?: oclock)?${MERIDIEM}`),
@@ -60,7 +77,7 @@ export const TIME_RULES: PhraseRule[] = [
   defineClockRule(MEDIUM_CONFIDENCE, `(${HOUR})(?::(${MINUTE}))?(p|(?<=:\\d\\d)a)`),
   // "4a" is more often an apartment or a seat, and "3:16" a verse or a ratio.
   defineRule(LOW_CONFIDENCE, `(${HOUR})a`, ([hour]) => createTime(hour, '0', 'am')),
-  defineClockRule(MEDIUM_CONFIDENCE, `(0\\d|1[3-9]|2[0-3]):(${MINUTE})`),
+  defineClockRule(MEDIUM_CONFIDENCE, '(0\\d|1[3-9]|2[0-3]):([0-5][05])'),
   defineClockRule(MEDIUM_CONFIDENCE, `(${HOUR}):(00|15|30|45)`),
   defineClockRule(LOW_CONFIDENCE, `(?!0:)(${HOUR_24})[:h](${MINUTE})`),
   defineClockRule(LOW_CONFIDENCE, `${AFTER_PREPOSITION_OR_DAY}(${HOUR_24})\\.([0-5][05])`),
@@ -76,12 +93,12 @@ export const TIME_RULES: PhraseRule[] = [
 
   defineRule(
     MEDIUM_CONFIDENCE,
-    `(?:a )?(half|quarter) (past|after|to) (${HOUR})(?:${MERIDIEM})?`,
+    `(?:a )?(half|quarter) (past|after|to|till) (${HOUR})(?:${MERIDIEM})?`,
     resolveSpokenTime,
   ),
   defineRule(
     LOW_CONFIDENCE,
-    `(?<!from )(half|5|10|20|25)(?:(?: minutes)? (past|after|to)|(?<=half)) (${HOUR})(?:${MERIDIEM})?`,
+    `(?<!from )(half|5|10|20|25)(?:(?: minutes)? (past|after|to|till)|(?<=half)) (${HOUR})(?:${MERIDIEM})?`,
     resolveSpokenTime,
   ),
   defineRule(
@@ -93,15 +110,7 @@ export const TIME_RULES: PhraseRule[] = [
 
   defineRule(
     HIGH_CONFIDENCE,
-    '(in (?:about )?(?:an hour and a half|(?:\\d{1,3}(?:\\.5)?|an?|half an|a couple(?: of)?) (?:hour|minute)s?|\\d{1,3}(?:h|hrs?|m|mins?)))',
-    ([expression = ''], { now }) => {
-      const date = getDateParser().parseDate(
-        expression.replace('an hour and a half', '90 minutes'),
-        now,
-      );
-      if (!date) return null;
-      const time = { hour: date.getHours(), minute: date.getMinutes(), is24Hour: true };
-      return { day: toDayString(date), time };
-    },
+    `in (?:about )?(${DURATION})|(${DURATION}) from now`,
+    resolveDuration,
   ),
 ];
