@@ -45,6 +45,20 @@ test('a damaged record is named, and the others are read', () => {
 });
 
 test.each([
+  ['tasks', { title: '' }],
+  ['tasks', { status: 'done', completedAt: null }],
+  ['lists', { name: '' }],
+  ['memory', { text: '', deleted: false }],
+  ['reviews', { id: 'other' }],
+  ['settings', { id: 'Companion' }],
+])('a record of %s with %j is skipped as damaged', (name, changes) => {
+  expect(importBackup({ [name]: [{ ...SAMPLE_RECORDS[name], ...changes }] })).toMatchObject({
+    backup: { [name]: [] },
+    skipped: [{ reason: 'damagedRecord' }],
+  });
+});
+
+test.each([
   [{ version: 2 }, 'newerBackup'],
   [{ format: 'other' }, 'unknownJson'],
   [{ tasks: null }, 'damagedBackup'],

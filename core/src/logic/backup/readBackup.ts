@@ -1,13 +1,25 @@
 import * as v from 'valibot';
-import { COLLECTION_NAMES, type CollectionName } from '../../domain/collections';
+import { COLLECTION_NAMES, type CollectionName, type RecordTypes } from '../../domain/collections';
+import { SETTINGS_ID } from '../../domain/settings';
+import { deriveTaskStatus } from '../../domain/task';
 import { ImportError, type ImportResult, type SkippedItem } from '../import/importResult';
 import { mapItems, type Job } from '../import/job';
 import { mapCollections } from '../import/mapCollections';
 import { parseRecord } from '../records/parseRecord';
+import { getReviewId } from '../reviews/reviewPeriods';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './writeBackup';
 
 const headerSchema = v.object({ format: v.literal(BACKUP_FORMAT), version: v.number() });
 const collectionsSchema = v.object(v.entriesFromList(COLLECTION_NAMES, v.array(v.unknown())));
+
+/** What the field schemas do not check. An edited backup can break these. */
+const INVARIANTS: { [Name in CollectionName]: (record: RecordTypes[Name]) => boolean } = {
+  tasks: (task) => task.title !== '' && task.status === deriveTaskStatus(task),
+  lists: (list) => list.name !== '',
+  memory: (item) => item.deleted || item.text !== '',
+  reviews: (review) => review.id === getReviewId(review),
+  settings: (settings) => settings.id === SETTINGS_ID,
+};
 
 function parseJson(json: string): unknown {
   try {
@@ -53,12 +65,11 @@ export function* readBackup(json: string): Job<ImportResult> {
   const backup = yield* mapCollections((name) =>
     mapItems(collections[name], (entry, index) => {
       const record = parseRecord(name, entry);
-      if (!record)
-        skipped.push({
-          reason: 'damagedRecord',
-          name: findDisplayName(entry) ?? `${name} ${index + 1}`,
-        });
-      return record;
+      if (record && INVARIANTS[name](record)) return record;
+
+      const displayName = findDisplayName(entry) ?? `${name} ${index + 1}`;
+      skipped.push({ reason: 'damagedRecord', name: displayName });
+      return null;
     }),
   );
   return { tasks: backup.tasks, lists: backup.lists, skipped, backup };

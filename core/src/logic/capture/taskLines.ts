@@ -1,15 +1,11 @@
 import { MAX_CAPTURE_LINE_COUNT } from '../../domain/captureJob';
+import { parseListLine, splitLines } from '../listLines';
 import type { QuickAddField } from '../quickAdd/parseQuickAdd';
-
-const LINE_BREAK = /[\n\r\u2028\u2029]/;
-// An ASCII marker needs a space after it, so that "-5 degrees" and "1.5 kg flour" stay whole.
-const LIST_MARKERS = /^(?:(?:[-*+–—]|\d{1,3}[.)]|\[[ xX]?\])(?:\s+|$)|[•◦▪▫‣⁃●○·☐☑✓✔]\uFE0F?\s*)+/;
 
 /** The non-blank lines of `text`, trimmed and without bullets, numbers or checkboxes. */
 export function splitTaskLines(text: string): string[] {
-  return text
-    .split(LINE_BREAK)
-    .map((line) => line.trim().replace(LIST_MARKERS, ''))
+  return splitLines(text)
+    .map((line) => parseListLine(line).text)
     .filter((line) => line !== '');
 }
 

@@ -1,7 +1,7 @@
 import { MAX_NOTES_LENGTH, MAX_STEP_COUNT, MAX_TITLE_LENGTH, type Task } from '../../domain/task';
 import { ORDER_GAP } from '../ordering';
 import { isWithinLength, truncateText } from '../textLength';
-import { formatDetails, type SourceTask } from './sourceTask';
+import { formatDetails, isDone, type SourceTask } from './sourceTask';
 
 type FittedText = Pick<Task, 'title' | 'notes' | 'steps'> & { isTruncated: boolean };
 
@@ -15,10 +15,6 @@ function splitTitle(text: string): { title: string; tail: string } {
   const title = truncateText(singleLine, MAX_TITLE_LENGTH);
   const tail = singleLine.slice(title.length);
   return { title: title.trimEnd(), tail: tail && `…${tail}` };
-}
-
-function isDone(task: SourceTask): boolean {
-  return typeof task.fields.completedAt === 'number';
 }
 
 /** What a step cannot hold, under the step's title. A subtask beyond the step limit is all text. */

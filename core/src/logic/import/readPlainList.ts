@@ -1,32 +1,46 @@
 import type { Timestamp } from '../../domain/time';
+import { parseListLine, splitLines } from '../listLines';
 import type { Job } from './job';
-import { createSourceTask, type SourceFile, type SourceTask } from './sourceTask';
+import { createSourceTask, formatDetails, type SourceFile, type SourceTask } from './sourceTask';
 
-const LINE_PREFIX = /^(\s*)((?:[-*+•◦–]|\d{1,4}[.)])(?:\s+|$))?(\[[ xX]?\](?!\()|[☐☑☒✓✔])?/;
-const CHECKED_BOX = /[xX☑☒✓✔]/;
+const CHECKED_BOX = /[xX☑☒✓✔✅]/;
+const MARKDOWN_HEADING = /^#{1,6}\s+(\S.*)/;
+const MARKDOWN_RULE_OR_FENCE = /^(?:[-*_=]{3,}|```\w*)$/;
 
-/** One task a line. Bullets are removed, a ticked box means done, and a nested bullet is a step. */
+/** One task a line. A ticked box means done, a nested item is a step and a heading is a section. */
 export function* readPlainList(text: string, now: Timestamp): Job<SourceFile> {
-  const lines = text.split('\n');
+  const lines = splitLines(text);
   const tasks: SourceTask[] = [];
-  let parentIndent = 0;
+  const emptySections = new Set<string>();
+  let section = '';
+  let parent: { task: SourceTask; indent: number } | undefined;
+
   for (const [index, line] of lines.entries()) {
     yield index / lines.length;
-    const [prefix = '', indent = '', bullet, checkbox = ''] = LINE_PREFIX.exec(line) ?? [];
-    const title = line.slice(prefix.length).trim();
-    if (title === '') continue;
+    const heading = MARKDOWN_HEADING.exec(line)?.[1];
+    if (heading) {
+      section = heading.trim();
+      emptySections.add(section);
+      parent = undefined;
+      continue;
+    }
 
-    const task = createSourceTask({
-      title,
-      fields: { completedAt: CHECKED_BOX.test(checkbox) ? now : null },
-    });
-    const parent = tasks.at(-1);
-    if (parent && bullet && indent.length > parentIndent) {
-      parent.subtasks.push(task);
+    const { indent, markers, text: title } = parseListLine(line);
+    if (title === '' || MARKDOWN_RULE_OR_FENCE.test(title)) continue;
+
+    const fields = { completedAt: CHECKED_BOX.test(markers) ? now : null };
+    if (parent && markers !== '' && indent > parent.indent) {
+      parent.task.subtasks.push(createSourceTask({ title, fields }));
     } else {
+      const task = createSourceTask({ title, fields, details: formatDetails({ section }) });
       tasks.push(task);
-      parentIndent = indent.length;
+      emptySections.delete(section);
+      parent = { task, indent };
     }
   }
-  return { tasks, listNames: [], skipped: [] };
+  return {
+    tasks,
+    listNames: [],
+    skipped: [...emptySections].map((name) => ({ reason: 'projectText', name })),
+  };
 }

@@ -85,6 +85,14 @@ test('a child whose parent is missing is a task', () => {
   expect(importRows({ taskId: '1', parentId: '99' }).tasks).toMatchObject([{ title: 'Alpha' }]);
 });
 
+test('an open child of a finished parent is an open task', () => {
+  const { tasks } = importRows(
+    { Title: 'Beta', taskId: '2', parentId: '1', Status: '0' },
+    { taskId: '1', Status: '2' },
+  );
+  expect(tasks).toMatchObject([{ title: 'Beta', status: 'open' }, { steps: [] }]);
+});
+
 test('a cycle of parents loses no row', () => {
   const { tasks } = importRows(
     { taskId: '1', parentId: '2' },

@@ -3,7 +3,7 @@ import { inferDateOrder } from './fileDates';
 import type { ImportOptions, SkippedItem } from './importResult';
 import { mapItems, type Job } from './job';
 import { readTickTickTask } from './readTickTickTask';
-import type { SourceFile, SourceTask } from './sourceTask';
+import { isDone, type SourceFile, type SourceTask } from './sourceTask';
 
 export const TICKTICK_COLUMNS = ['listname', 'title'];
 
@@ -37,7 +37,9 @@ function nestSubtasks(nodes: readonly TaskNode[]): SourceTask[] {
   const tasks: SourceTask[] = [];
   for (const node of nodes) {
     const root = findRoot(node, nodesById);
-    (root === node ? tasks : root.task.subtasks).push(node.task);
+    // As a step of a finished task, an open subtask would be on no list.
+    const isTask = root === node || (isDone(root.task) && !isDone(node.task));
+    (isTask ? tasks : root.task.subtasks).push(node.task);
   }
   return tasks;
 }

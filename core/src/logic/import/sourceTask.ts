@@ -63,3 +63,7 @@ export function createSourceTask(
     ...values,
   };
 }
+
+export function isDone(task: SourceTask): boolean {
+  return typeof task.fields.completedAt === 'number';
+}
