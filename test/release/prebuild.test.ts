@@ -128,6 +128,11 @@ describe('Android', () => {
     );
   });
 
+  test('the activity replaces a replayed launch intent before Expo modules read it', async () => {
+    const { contents } = await AndroidConfig.Paths.getMainActivityAsync(PROJECT_DIRECTORY);
+    expect(contents).toMatch(/LAUNCHED_FROM_HISTORY.+intent = .+super\.onCreate\(/s);
+  });
+
   test('AsyncStorage may grow beyond its default size', async () => {
     expect(await readText('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=256');
   });
