@@ -1,10 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { FRESH_INSTALL_TOURS } from '../screenshots/freshInstallTours';
+import axe from 'axe-core';
 import { TYPICAL_DATA } from '../screenshots/sampleData';
-import { SEEDED_TOURS } from '../screenshots/seededTours';
 import { seedSampleData } from '../screenshots/seedStorage';
 import { createTourDriver, TOUR_OPTIONS, waitForPaint } from '../screenshots/tourDriver';
+import { SAMPLE_DATA_TOURS, STATE_TOURS } from '../screenshots/tourList';
 import { test } from './support/fixtures';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -18,12 +17,15 @@ const RULES_BY_SCHEME = {
 
 test.use(TOUR_OPTIONS);
 
-async function findViolations(page, runOnly) {
-  // Legacy mode does not open a second page for each analysis.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ runOnly, resultTypes: ['violations'] })
-    .analyze();
+test.beforeEach(({ page }) => page.addInitScript(axe.source));
+
+/** Runs in the page. */
+async function findViolations(runOnly) {
+  const { violations } = await window.axe.run({
+    runOnly,
+    resultTypes: ['violations'],
+    preload: false,
+  });
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
@@ -32,19 +34,20 @@ function createAuditDriver(page) {
     for (const [colorScheme, rules] of Object.entries(RULES_BY_SCHEME)) {
       await page.emulateMedia({ colorScheme });
       await waitForPaint(page);
-      expect.soft(await findViolations(page, rules), `${viewName}, ${colorScheme}`).toEqual([]);
+      const violations = await page.evaluate(findViolations, rules);
+      expect.soft(violations, `${viewName}, ${colorScheme}`).toEqual([]);
     }
   });
 }
 
-for (const [tourName, runTour] of Object.entries(SEEDED_TOURS)) {
+for (const [tourName, runTour] of Object.entries(SAMPLE_DATA_TOURS)) {
   test(`axe finds no WCAG A or AA violation: ${tourName}`, async ({ page }) => {
     await seedSampleData(page, TYPICAL_DATA);
     await runTour(createAuditDriver(page));
   });
 }
 
-for (const [tourName, runTour] of Object.entries(FRESH_INSTALL_TOURS)) {
+for (const [tourName, runTour] of Object.entries(STATE_TOURS)) {
   test(`axe finds no WCAG A or AA violation: ${tourName}`, ({ page }) =>
     runTour(createAuditDriver(page)));
 }

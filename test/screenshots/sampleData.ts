@@ -102,3 +102,20 @@ export const CROWDED_DATA = {
   },
   candidates: EDGE_CASE_TITLES.map((title) => createCandidate(title, LONG_TITLE, '2028-03-01')),
 };
+
+/** They cause the reminder offer on Today and the move prompt in a review. */
+export const OFFER_TASKS = [
+  { title: 'Put the bins out', dueDate: TODAY, reminderAt: `${TODAY}T21:00`, source: 'typed' },
+  { title: 'File the tax return', dueDate: TODAY, moveCount: 4, source: 'typed' },
+];
+
+export const UNFINISHED_JOBS = [
+  { kind: 'voice', status: 'failed', error: 'timeout', localFileUri: 'recording.webm' },
+  { kind: 'image', status: 'queued', error: 'plusRequired' },
+  {
+    kind: 'text',
+    status: 'review',
+    error: 'textTruncated',
+    candidates: [{ ...createCandidate('Pack the tent', ''), isSelected: true }],
+  },
+];

@@ -9,6 +9,7 @@ import { updateSettings } from '@dayfern/mobile/src/store/records/settingsAction
 import { saveEditedNote } from '@dayfern/mobile/src/store/review/reviewNotes';
 import { addList } from '@dayfern/mobile/src/store/tasks/listActions';
 import { addTasks } from '@dayfern/mobile/src/store/tasks/taskActions';
+import { randomUUID } from 'node:crypto';
 import { createTestDevice, createTestRuntime } from '../support/testRuntime';
 import { SEED_TIME } from './sampleData';
 
@@ -52,7 +53,7 @@ function saveChat(runtime, { message, reply, task, memoryText }) {
 
 export function saveCaptureJobs(runtime, jobs) {
   return getCaptureJobs(runtime).update(() =>
-    jobs.map((fields, index) => createCaptureJob(`job${index}`, fields, SEED_TIME)),
+    jobs.map((fields) => createCaptureJob(randomUUID(), fields, SEED_TIME)),
   );
 }
 

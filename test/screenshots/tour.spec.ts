@@ -1,12 +1,13 @@
 import { ROOT_DIRECTORY } from '@dayfern/dev/scripts/paths';
 import path from 'node:path';
 import { test } from '../browser/support/fixtures';
-import { FRESH_INSTALL_TOURS } from './freshInstallTours';
 import { CROWDED_DATA, TYPICAL_DATA } from './sampleData';
-import { SEEDED_TOURS } from './seededTours';
 import { seedSampleData } from './seedStorage';
-import { COLOR_SCHEMES, createTourDriver, TOUR_OPTIONS, waitForPaint } from './tourDriver';
+import { createTourDriver, TOUR_OPTIONS, waitForPaint } from './tourDriver';
+import { SAMPLE_DATA_TOURS, STATE_TOURS } from './tourList';
 
+const COLOR_SCHEMES = ['dark', 'light'];
+const KEYBOARD_OPEN_VIEWPORT = { width: 390, height: 480 };
 // A tour continues in the last viewport.
 const VIEWPORTS = [
   { width: 820, height: 1180 },
@@ -18,21 +19,30 @@ test.use(TOUR_OPTIONS);
 test.slow();
 
 function createScreenshotDriver(page, dataName) {
-  return createTourDriver(page, async (viewName) => {
+  async function saveScreenshot(directoryName, viewName) {
+    await waitForPaint(page);
+    await page.screenshot({
+      path: path.join(ROOT_DIRECTORY, 'screenshots', directoryName, `${dataName}-${viewName}.png`),
+    });
+  }
+
+  return createTourDriver(page, async (viewName, topLayer) => {
+    if ((await topLayer.getByRole('textbox').count()) > 0) {
+      await page.setViewportSize(KEYBOARD_OPEN_VIEWPORT);
+      await saveScreenshot('keyboard', viewName);
+    }
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
-        await waitForPaint(page);
-        const fileName = `${viewport.width}-${colorScheme}/${dataName}-${viewName}.png`;
-        await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', fileName) });
+        await saveScreenshot(`${viewport.width}-${colorScheme}`, viewName);
       }
     }
   });
 }
 
 for (const [dataName, data] of Object.entries({ typical: TYPICAL_DATA, crowded: CROWDED_DATA })) {
-  for (const [tourName, runTour] of Object.entries(SEEDED_TOURS)) {
+  for (const [tourName, runTour] of Object.entries(SAMPLE_DATA_TOURS)) {
     test(`${tourName} with ${dataName} data`, async ({ page }) => {
       await seedSampleData(page, data);
       await runTour(createScreenshotDriver(page, dataName));
@@ -40,7 +50,6 @@ for (const [dataName, data] of Object.entries({ typical: TYPICAL_DATA, crowded: 
   }
 }
 
-for (const [tourName, runTour] of Object.entries(FRESH_INSTALL_TOURS)) {
-  test(`${tourName} after a fresh install`, ({ page }) =>
-    runTour(createScreenshotDriver(page, 'fresh')));
+for (const [tourName, runTour] of Object.entries(STATE_TOURS)) {
+  test(tourName, ({ page }) => runTour(createScreenshotDriver(page, 'state')));
 }

@@ -1,8 +1,6 @@
 import { expect } from '@playwright/test';
 import { getRow, getSheet, openTab } from '../browser/support/app';
-import { getFakeMicrophoneOptions } from '../browser/support/capture';
-
-export const COLOR_SCHEMES = ['dark', 'light'];
+import { getFakeMicrophoneOptions, isFunctionUrl } from '../browser/support/capture';
 
 /** Reduce Motion puts each view in its final position as soon as it is painted. */
 export const TOUR_OPTIONS = {
@@ -17,21 +15,18 @@ export async function waitForPaint(page) {
   );
 }
 
-/** The steps that tours are written in. `inspectView(viewName)` runs once for each view. */
+/** The steps that tours are written in. `inspectView(viewName, topLayer)` runs for each view. */
 export function createTourDriver(page, inspectView) {
-  async function getTopLayer() {
-    return (await getSheet(page).isVisible()) ? getSheet(page) : page;
-  }
+  // The sheet while one is open, and otherwise the page.
+  const topLayer = page.locator('body').or(getSheet(page)).last();
 
   async function pressButton(label) {
-    await getRow(await getTopLayer(), label)
-      .first()
-      .click();
+    await getRow(topLayer, label).first().click();
   }
 
   async function visitView(viewName, expectedText) {
-    await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-    await inspectView(viewName);
+    await expect(topLayer.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+    await inspectView(viewName, topLayer);
   }
 
   async function closeSheet() {
@@ -53,6 +48,9 @@ export function createTourDriver(page, inspectView) {
     visitView,
     closeSheet,
     openView,
+    fillField: (name, text) => topLayer.getByRole('textbox', { name, exact: true }).fill(text),
+    disconnectServer: () =>
+      page.route(isFunctionUrl, (route) => route.abort('internetdisconnected')),
     waitForSheetsToClose: () => expect(getSheet(page)).toBeHidden(),
     async visitTab(tabName, viewName, expectedText) {
       await openTab(page, tabName);

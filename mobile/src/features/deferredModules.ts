@@ -2,7 +2,6 @@
 // any module shared by two dynamic imports back into the start-up bundle.
 export { SheetHost } from '../ui/sheet/SheetHost';
 export { AccountNotice } from './account/AccountNotice';
-export { CaptureJobsCard } from './capture/CaptureJobsCard';
 export { openCaptureSheet } from './capture/openCaptureSheet';
 export { ChatScreen } from './chat/ChatScreen';
 export { DoneScreen } from './history/DoneScreen';

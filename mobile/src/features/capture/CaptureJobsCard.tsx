@@ -74,14 +74,14 @@ function SummaryRow({ jobs }: { jobs: readonly CaptureJob[] }): ReactNode {
 }
 
 /** One row on Today, however many jobs there are. */
-export function CaptureJobsCard(): ReactNode {
+export function CaptureJobsCard({ fallback }: { fallback: ReactNode }): ReactNode {
   const runtime = useRuntime();
   const jobs = useStore(
     getCaptureJobs(runtime).state,
     useShallow(() => listUnfinishedJobs(runtime)),
   );
   const [firstJob] = jobs;
-  if (!firstJob) return null;
+  if (!firstJob) return fallback;
 
   return (
     <Card isSoft isPadded={false}>

@@ -24,7 +24,6 @@ import { MorningCard } from './MorningCard';
 import { ReorderableTaskList } from './ReorderableTaskList';
 
 const AccountNotice = createDeferredComponent((modules) => modules.AccountNotice);
-const CaptureJobsCard = createDeferredComponent((modules) => modules.CaptureJobsCard);
 const OfferCard = createDeferredComponent((modules) => modules.OfferCard);
 const SuggestOrderPill = createDeferredComponent((modules) => modules.SuggestOrderPill);
 const SyncNotice = createDeferredComponent((modules) => modules.SyncNotice);
@@ -36,7 +35,6 @@ function ListHeader({ openTaskIds }: { openTaskIds: readonly string[] }): ReactN
       <MorningCard openTaskIds={openTaskIds} />
       <AccountNotice />
       <SyncNotice />
-      <CaptureJobsCard />
       <OfferCard />
       {openTaskIds.length > 0 && (
         <View style={styles.toDoHeader}>
