@@ -1,6 +1,6 @@
 import { toDayString, toLocalDate, toTimeString } from '@dayfern/core/logic/days';
+import { loadDeferredModules } from '@dayfern/mobile/src/features/deferred';
 import type { PickDateTime } from '@dayfern/mobile/src/store/services';
-import { PickerSheet } from '@dayfern/mobile/src/ui/sheet/PickerSheet';
 import { openSheetForResult } from '@dayfern/mobile/src/ui/sheet/sheetStore';
 import { radii, sizes, spacing, typography, useColors } from '@dayfern/mobile/src/ui/theme';
 import type { ReactNode } from 'react';
@@ -37,8 +37,9 @@ function DateTimeInput({ mode, label, value, onChange }: Props): ReactNode {
   );
 }
 
-export const pickDateTimeInBrowser: PickDateTime = ({ mode, title, initialValue }) =>
-  openSheetForResult<Date>((setResult) => (
+export const pickDateTimeInBrowser: PickDateTime = async ({ mode, title, initialValue }) => {
+  const { PickerSheet } = await loadDeferredModules();
+  return openSheetForResult<Date>((setResult) => (
     <PickerSheet
       title={title}
       initialValue={initialValue}
@@ -48,3 +49,4 @@ export const pickDateTimeInBrowser: PickDateTime = ({ mode, title, initialValue 
       )}
     />
   ));
+};

@@ -33,6 +33,17 @@ test('edited fields appear on the row', async ({ page }) => {
   );
 });
 
+test('the sheet is a dialog named after its title', async ({ page }) => {
+  await expect(getSheet(page)).toHaveAccessibleName('Task');
+});
+
+test('a toast says where an edit has moved the task', async ({ page }) => {
+  await getRow(page, 'Day').click();
+  await chooseRadio(page, 'Tomorrow');
+  await saveSheet(page);
+  await expect(page.getByRole('status')).toHaveText('Moved to Tomorrow.');
+});
+
 test('an empty title is refused', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Title' }).fill('  ');
   await getButton(page, 'Save').click();

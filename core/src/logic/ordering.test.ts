@@ -1,10 +1,22 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { compareByOrder, moveItemToIndex, ORDER_GAP } from './ordering';
+import { compareByOrder, insertByOrder, moveItemToIndex, ORDER_GAP } from './ordering';
 
 function createItems(orders) {
   return orders.map((order, index) => ({ id: `item${index}`, order })).sort(compareByOrder);
 }
+
+test('inserting by order equals sorting all the items', () => {
+  const ordersArbitrary = fc.array(fc.integer({ min: 0, max: 5 }));
+  fc.assert(
+    fc.property(ordersArbitrary, ordersArbitrary, (orders, newOrders) => {
+      const items = createItems(orders);
+      const newItems = newOrders.map((order, index) => ({ id: `item${index}new`, order }));
+      expect(insertByOrder(items, newItems)).toEqual([...items, ...newItems].sort(compareByOrder));
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
 
 test('a move between spaced neighbors changes one item', () => {
   const items = createItems([ORDER_GAP, 2 * ORDER_GAP, 3 * ORDER_GAP]);

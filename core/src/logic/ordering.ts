@@ -8,6 +8,28 @@ export function compareByOrder(first: Ordered, second: Ordered): number {
   return first.id < second.id ? -1 : 1;
 }
 
+function findInsertionIndex(sortedItems: readonly Ordered[], item: Ordered): number {
+  let lowIndex = 0;
+  let highIndex = sortedItems.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    const middleItem = sortedItems[middleIndex];
+    if (middleItem && compareByOrder(middleItem, item) < 0) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+/** Returns the items of both arrays in order, without sorting `sortedItems` again. */
+export function insertByOrder<Item extends Ordered>(
+  sortedItems: readonly Item[],
+  newItems: readonly Item[],
+): Item[] {
+  const items = sortedItems.slice();
+  for (const item of newItems) items.splice(findInsertionIndex(items, item), 0, item);
+  return items;
+}
+
 /** An order value after every one of `items`. */
 export function getNextOrder(items: Iterable<Ordered>): number {
   let maxOrder = 0;

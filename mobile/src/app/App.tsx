@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { createDeferredComponent } from '../features/deferred';
 import { StorageGate } from '../features/storage/StorageGate';
@@ -13,6 +12,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './RootNavigator';
 
 const SheetHost = createDeferredComponent((modules) => modules.SheetHost);
+const TaskFormPreloader = createDeferredComponent((modules) => modules.TaskFormPreloader);
 
 export function App({ runtime }: { runtime: Runtime }): ReactNode {
   const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
@@ -22,18 +22,20 @@ export function App({ runtime }: { runtime: Runtime }): ReactNode {
   return (
     <RuntimeContext value={runtime}>
       <ColorsContext value={colors}>
-        <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.canvas }}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ErrorBoundary>
-              <StorageGate>
-                <StatusBar style="light" />
-                <RootNavigator />
-                <SheetHost />
-                <BackgroundWork />
-              </StorageGate>
-            </ErrorBoundary>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider
+          initialMetrics={initialWindowMetrics}
+          style={{ backgroundColor: colors.canvas }}
+        >
+          <ErrorBoundary>
+            <StorageGate>
+              <StatusBar style="light" />
+              <RootNavigator />
+              <SheetHost />
+              <TaskFormPreloader />
+              <BackgroundWork />
+            </StorageGate>
+          </ErrorBoundary>
+        </SafeAreaProvider>
       </ColorsContext>
     </RuntimeContext>
   );

@@ -1,42 +1,51 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
-import { createDeferredComponent } from '../features/deferred';
+import type { ReactElement, ReactNode } from 'react';
+import { useDeferredModules } from '../features/deferred';
 import { navigationRef, type StackParams, type TabParams } from '../features/routes';
 import { TodayScreen } from '../features/today/TodayScreen';
 import { useColors } from '../ui/theme';
+import { createDeferredScreen } from './createDeferredScreen';
+import { ScreenFocusProvider } from './ScreenFocusProvider';
 import { TabBar } from './TabBar';
 
-const InboxScreen = createDeferredComponent((modules) => modules.InboxScreen);
-const ListsScreen = createDeferredComponent((modules) => modules.ListsScreen);
-const WeekScreen = createDeferredComponent((modules) => modules.WeekScreen);
-const ChatScreen = createDeferredComponent((modules) => modules.ChatScreen);
-const ListDetailScreen = createDeferredComponent((modules) => modules.ListDetailScreen);
-const LaterScreen = createDeferredComponent((modules) => modules.LaterScreen);
-const DoneScreen = createDeferredComponent((modules) => modules.DoneScreen);
-const RecentlyDeletedScreen = createDeferredComponent((modules) => modules.RecentlyDeletedScreen);
-const SearchScreen = createDeferredComponent((modules) => modules.SearchScreen);
-const ReviewsScreen = createDeferredComponent((modules) => modules.ReviewsScreen);
-const ReviewScreen = createDeferredComponent((modules) => modules.ReviewScreen);
-const SettingsScreen = createDeferredComponent((modules) => modules.SettingsScreen);
-const MemoryScreen = createDeferredComponent((modules) => modules.MemoryScreen);
-const PrivacyScreen = createDeferredComponent((modules) => modules.PrivacyScreen);
+const InboxScreen = createDeferredScreen((modules) => modules.InboxScreen);
+const ListsScreen = createDeferredScreen((modules) => modules.ListsScreen);
+const WeekScreen = createDeferredScreen((modules) => modules.WeekScreen);
+const ChatScreen = createDeferredScreen((modules) => modules.ChatScreen);
+const ListDetailScreen = createDeferredScreen((modules) => modules.ListDetailScreen);
+const LaterScreen = createDeferredScreen((modules) => modules.LaterScreen);
+const DoneScreen = createDeferredScreen((modules) => modules.DoneScreen);
+const RecentlyDeletedScreen = createDeferredScreen((modules) => modules.RecentlyDeletedScreen);
+const SearchScreen = createDeferredScreen((modules) => modules.SearchScreen);
+const ReviewsScreen = createDeferredScreen((modules) => modules.ReviewsScreen);
+const ReviewScreen = createDeferredScreen((modules) => modules.ReviewScreen);
+const SettingsScreen = createDeferredScreen((modules) => modules.SettingsScreen);
+const MemoryScreen = createDeferredScreen((modules) => modules.MemoryScreen);
+const PrivacyScreen = createDeferredScreen((modules) => modules.PrivacyScreen);
 
 const Tabs = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<StackParams>();
 
+function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  return <ScreenFocusProvider>{children}</ScreenFocusProvider>;
+}
+
 function TabNavigator(): ReactNode {
+  // The planner's tabs mount in the background once their code has loaded.
+  const lazy = useDeferredModules() === undefined;
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false, lazy }}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Inbox" component={InboxScreen} />
       <Tabs.Screen name="Lists" component={ListsScreen} />
       <Tabs.Screen name="Week" component={WeekScreen} />
-      <Tabs.Screen name="Lisa" component={ChatScreen} />
+      <Tabs.Screen name="Lisa" component={ChatScreen} options={{ lazy: true }} />
     </Tabs.Navigator>
   );
 }
@@ -48,7 +57,7 @@ export function RootNavigator(): ReactNode {
   };
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ListDetail" component={ListDetailScreen} />
         <Stack.Screen name="Later" component={LaterScreen} />

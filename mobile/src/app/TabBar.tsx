@@ -4,7 +4,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import List from 'lucide-react-native/icons/list';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { commonStrings } from '../strings/common';
 import { Icon } from '../ui/Icon';
@@ -20,33 +20,43 @@ const TABS = [
   { name: 'Lisa', icon: Sparkles },
 ] as const;
 
+type TabProps = (typeof TABS)[number] & { isSelected: boolean; onSelect: (name: string) => void };
+
+const Tab = memo(function Tab({ name, icon, isSelected, onSelect }: TabProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'onBand' : 'mutedOnBand';
+  const label = commonStrings.tabs[name];
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      label={label}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      <View style={[styles.iconBackground, isSelected && styles.selected]}>
+        <Icon icon={icon} color={color} />
+      </View>
+      <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.band, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, icon }) => {
-          const isSelected = state.routeNames[state.index] === name;
-          const color = isSelected ? 'onBand' : 'mutedOnBand';
-          const label = commonStrings.tabs[name];
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isSelected}
-              label={label}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <View style={[styles.iconBackground, isSelected && styles.selected]}>
-                <Icon icon={icon} color={color} />
-              </View>
-              <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab
+            key={tab.name}
+            {...tab}
+            isSelected={state.routeNames[state.index] === tab.name}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );

@@ -1,5 +1,7 @@
 // Everything that the first paint of Today does not need. It is one chunk because Metro moves
 // any module shared by two dynamic imports back into the start-up bundle.
+export { GestureHandlerRootView } from 'react-native-gesture-handler';
+export { PickerSheet } from '../ui/sheet/PickerSheet';
 export { SheetHost } from '../ui/sheet/SheetHost';
 export { AccountNotice } from './account/AccountNotice';
 export { openCaptureSheet } from './capture/openCaptureSheet';
@@ -21,9 +23,8 @@ export { SettingsScreen } from './settings/SettingsScreen';
 export { startBackgroundWorkers } from './startBackgroundWorkers';
 export { SyncNotice } from './sync/SyncNotice';
 export { CompletionFern } from './task/CompletionFern';
-export { TaskRow } from './task/TaskRow';
 export { openTaskDetail } from './taskDetail/openTaskDetail';
+export { TaskFormPreloader } from './taskDetail/TaskFormPreloader';
 export { OfferCard } from './today/OfferCard';
-export { ReorderableTaskRow } from './today/ReorderableTaskRow';
-export { openMoveMenu } from './today/openMoveMenu';
+export { ReorderableTaskList } from './today/ReorderableTaskList';
 export { WeekScreen } from './week/WeekScreen';

@@ -8,10 +8,11 @@ import { getRuntimeDateFormatter } from './dateFormatter';
 import type { RecordState } from './records/recordState';
 import { selectSettings } from './records/selectors';
 import { useRuntime } from './runtime';
+import { useScreenStore } from './screenUpdates';
 
 /** Re-renders only when the selected value changes under a shallow comparison. */
 export function useRecords<Selected>(select: (state: RecordState) => Selected): Selected {
-  return useStore(useRuntime().records.state, useShallow(select));
+  return useScreenStore(useRuntime().records.state, select);
 }
 
 export function useSettings(): CompanionSettings {

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactNode } from 'react';
 import type { ColorName } from './palette';
 import { sizes, useColors } from './theme';
 
@@ -7,6 +7,10 @@ export type IconComponent = ComponentType<{ color?: string; size?: number }>;
 
 type Props = { icon: IconComponent; color?: ColorName; size?: 'smallIcon' | 'icon' | 'largeIcon' };
 
-export function Icon({ icon: Glyph, color = 'muted', size = 'icon' }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'muted',
+  size = 'icon',
+}: Props): ReactNode {
   return <Glyph color={useColors()[color]} size={sizes[size]} />;
-}
+});

@@ -21,6 +21,10 @@ type Props = {
   children: ReactNode;
 };
 
+function FocusedToastOutlet(): ReactNode {
+  return useIsFocused() && <ToastOutlet />;
+}
+
 export function Screen({
   title,
   subtitle,
@@ -32,7 +36,6 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const bottomInset = isTab ? 0 : insets.bottom;
 
@@ -75,7 +78,7 @@ export function Screen({
       </View>
       <View style={[styles.fill, sideInsets, { paddingBottom: bottomInset }]}>
         <View style={styles.fill}>{children}</View>
-        {isFocused && <ToastOutlet />}
+        <FocusedToastOutlet />
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>

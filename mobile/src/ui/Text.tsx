@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { ColorName } from './palette';
-import { createThemedStyles, typography, useColors } from './theme';
+import { createThemedStyles, typography } from './theme';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
@@ -16,14 +16,17 @@ export function Text({
   style,
   ...props
 }: Props): ReactNode {
-  const styles = useStyles();
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...props}
-      style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[styles[variant], colorStyles[color], isCentered && styles.centered, style]}
     />
   );
 }
 
-const useStyles = createThemedStyles(() => ({ ...typography, centered: { textAlign: 'center' } }));
+const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -99,13 +99,13 @@ export function completeOccurrence(
 }
 
 /** Keeps only the lowest `seriesIndex` of each series. Later open occurrences stay hidden. */
-export function keepFirstOccurrences(openTasks: readonly Task[]): Task[] {
+export function keepFirstOccurrences(openTasks: readonly Task[]): readonly Task[] {
   const lowestIndexes = new Map<string, number>();
   for (const { seriesId, seriesIndex } of openTasks) {
     if (seriesId === null) continue;
     lowestIndexes.set(seriesId, Math.min(seriesIndex, lowestIndexes.get(seriesId) ?? Infinity));
   }
-  if (lowestIndexes.size === 0) return [...openTasks];
+  if (lowestIndexes.size === 0) return openTasks;
 
   for (const { id } of openTasks) {
     if (lowestIndexes.has(id)) lowestIndexes.set(id, 0);

@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import { REPEAT_UNITS, type Repeat } from '../../domain/repeat';
 import {
   deriveTaskStatus,
@@ -137,8 +136,8 @@ function isTaskRow(row: unknown): row is TaskRow {
 }
 
 export function encodeTaskRow(task: Task): TaskRow {
-  const changedFields = OPTIONAL_FIELD_NAMES.filter(
-    (field) => !isEqual(task[field], DEFAULT_FIELDS[field]),
+  const changedFields = OPTIONAL_FIELD_NAMES.filter((field) =>
+    field === 'steps' ? task.steps.length > 0 : task[field] !== DEFAULT_FIELDS[field],
   );
   return [
     task.id,

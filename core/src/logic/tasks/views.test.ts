@@ -2,7 +2,14 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createTask } from '../../domain/task';
 import { listWeekDays, shiftDay } from '../days';
-import { findTaskList, isInInbox, listLaterTasks, listTasksForDay } from './views';
+import {
+  findTaskList,
+  isInInbox,
+  listLaterTasks,
+  listOpenTasks,
+  listTasksForDay,
+  updateOpenTasks,
+} from './views';
 
 const TODAY = '2027-01-07';
 const lists = new Map([
@@ -13,6 +20,26 @@ const lists = new Map([
 function buildTask(fields) {
   return createTask({ id: 'a', title: 'Task', source: 'typed', ...fields }, 0);
 }
+
+test('updating the open tasks equals listing them again', () => {
+  const tasksArbitrary = fc.uniqueArray(
+    fc.record({
+      id: fc.constantFrom(...'abcdefgh'),
+      order: fc.nat(3),
+      status: fc.constantFrom('open', 'done', 'deleted'),
+    }),
+    { selector: (task) => task.id },
+  );
+  fc.assert(
+    fc.property(tasksArbitrary, tasksArbitrary, (tasks, changedTasks) => {
+      const tasksById = new Map([...tasks, ...changedTasks].map((task) => [task.id, task]));
+      expect(updateOpenTasks(listOpenTasks(tasks), changedTasks)).toEqual(
+        listOpenTasks(tasksById.values()),
+      );
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
 
 test('a dated task of a deleted list is in the Inbox', () => {
   expect(isInInbox(buildTask({ listId: 'deleted', dueDate: TODAY }), lists)).toBe(true);

@@ -3,15 +3,26 @@ import type { TaskList } from '../../domain/taskList';
 import type { DayString } from '../../domain/time';
 import { getDayBounds, getLastWeekDay } from '../days';
 import { memoizeLatest } from '../memoize';
-import { compareByOrder } from '../ordering';
-import { keepFirstOccurrences } from '../repeats/series';
+import { compareByOrder, insertByOrder } from '../ordering';
 
 type ListsById = ReadonlyMap<string, TaskList>;
 
-/** The open tasks that screens may show, in display order. Every other open view filters this. */
+/** In display order, with the hidden occurrences of repeats. */
 export function listOpenTasks(tasks: Iterable<Task>): Task[] {
-  const openTasks = [...tasks].filter((task) => task.status === 'open');
-  return keepFirstOccurrences(openTasks).sort(compareByOrder);
+  return [...tasks].filter((task) => task.status === 'open').sort(compareByOrder);
+}
+
+/** Applies `changedTasks`, which have unique ids and any status, to a result of `listOpenTasks`. */
+export function updateOpenTasks(
+  openTasks: readonly Task[],
+  changedTasks: readonly Task[],
+): readonly Task[] {
+  if (changedTasks.length === 0) return openTasks;
+  const changedIds = new Set(changedTasks.map((task) => task.id));
+  return insertByOrder(
+    openTasks.filter((task) => !changedIds.has(task.id)),
+    listOpenTasks(changedTasks),
+  );
 }
 
 export function isOverdue(task: Task, today: DayString): boolean {

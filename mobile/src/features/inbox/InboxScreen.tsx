@@ -1,7 +1,7 @@
 import type { Task } from '@dayfern/core/domain/task';
 import { isInInbox } from '@dayfern/core/logic/tasks/views';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useRuntime } from '../../store/runtime';
 import { commonStrings } from '../../strings/common';
 import { inboxStrings } from '../../strings/planner';
@@ -31,6 +31,10 @@ function renderMenuButton(task: Task): ReactNode {
   return <MenuButton task={task} />;
 }
 
+function renderInboxRow(taskId: string): ReactElement {
+  return <TaskRow taskId={taskId} renderTrailing={renderMenuButton} />;
+}
+
 export function InboxScreen(): ReactNode {
   const taskIds = useOpenTaskIds((tasks, { lists }) =>
     tasks.filter((task) => isInInbox(task, lists)),
@@ -48,7 +52,7 @@ export function InboxScreen(): ReactNode {
         {...listProps}
         items={taskIds}
         emptyMessage={inboxStrings.empty}
-        renderTask={(taskId) => <TaskRow taskId={taskId} renderTrailing={renderMenuButton} />}
+        renderTask={renderInboxRow}
       />
     </Screen>
   );

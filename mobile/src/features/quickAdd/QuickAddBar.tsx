@@ -33,16 +33,14 @@ export function QuickAddBar({
   onAddedHere,
 }: Props): ReactNode {
   const runtime = useRuntime();
-  const parseEntry = useDeferredModules().modules?.createQuickAddParser(
-    runtime.services.device,
-    dueDate,
-  );
+  const parseEntry = useDeferredModules()?.createQuickAddParser(runtime.services.device, dueDate);
   const fieldRef = useRef<TextInput>(null);
+  const isSubmitPending = useRef(false);
   const [text, setText] = useState('');
   const [ignoredFields, setIgnoredFields] = useState<QuickAddField[]>([]);
 
-  // The parser loads just after the first paint. Text typed before then waits in the field.
-  const entry = parseEntry && text.trim() !== '' ? parseEntry(text, ignoredFields) : null;
+  const hasText = text.trim() !== '';
+  const entry = parseEntry && hasText ? parseEntry(text, ignoredFields) : null;
   const isTooLong = entry !== null && !isWithinLength(entry.result.title, MAX_TITLE_LENGTH);
 
   useEffect(() => {
@@ -60,6 +58,8 @@ export function QuickAddBar({
   }
 
   function submitTask(): void {
+    // The parser loads just after the first paint. An earlier submit waits for it.
+    isSubmitPending.current = !parseEntry && hasText;
     if (entry === null || isTooLong) return;
 
     const input = { ...entry.result, listId };
@@ -70,6 +70,10 @@ export function QuickAddBar({
     if (listId !== null || input.dueDate === dueDate) onAddedHere?.();
     else showToast(quickAddStrings.formatAdded(describeTaskLocation(runtime, input)));
   }
+
+  useEffect(() => {
+    if (isSubmitPending.current && parseEntry) submitTask();
+  });
 
   async function openCapture(): Promise<void> {
     const { openCaptureSheet } = await loadDeferredModules();
@@ -90,7 +94,7 @@ export function QuickAddBar({
         onSubmitEditing={submitTask}
         error={isTooLong ? taskStrings.titleErrors.tooLong : undefined}
         button={
-          entry
+          hasText
             ? { icon: ArrowUp, label: quickAddStrings.add, onPress: submitTask }
             : { icon: Plus, label: quickAddStrings.capture, onPress: openCapture }
         }

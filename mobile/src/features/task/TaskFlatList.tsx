@@ -1,7 +1,13 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  FlatList,
+  View,
+  type CellRendererProps,
+  type FlatListProps,
+  type ListRenderItemInfo,
+} from 'react-native';
 import { EmptyState } from '../../ui/EmptyState';
-import { contentColumn, spacing } from '../../ui/theme';
+import { INITIAL_ROW_COUNT, taskListStyles } from './taskListLayout';
 import { TaskRow } from './TaskRow';
 
 /** A task id, or another element between the rows, such as a section header. */
@@ -10,18 +16,29 @@ export type TaskListItem = string | { key: string; element: ReactElement };
 type Props = Omit<FlatListProps<TaskListItem>, 'data' | 'renderItem'> & {
   items: readonly TaskListItem[];
   emptyMessage?: string;
-  renderTask?: (taskId: string, index: number) => ReactNode;
+  /** With a stable function, a change of `items` renders only the cells that it moves. */
+  renderTask?: (taskId: string, index: number) => ReactElement;
   ref?: Ref<FlatList<TaskListItem>>;
 };
-
-export const ROW_GAP = spacing.sm;
 
 function getItemKey(item: TaskListItem): string {
   return typeof item === 'string' ? item : item.key;
 }
 
-function renderTaskRow(taskId: string): ReactNode {
+function renderTaskRow(taskId: string): ReactElement {
   return <TaskRow taskId={taskId} />;
+}
+
+export function TaskListCell({
+  style,
+  onLayout,
+  children,
+}: CellRendererProps<TaskListItem>): ReactNode {
+  return (
+    <View collapsable={false} onLayout={onLayout} style={[taskListStyles.item, style]}>
+      {children}
+    </View>
+  );
 }
 
 export function TaskFlatList({
@@ -30,25 +47,24 @@ export function TaskFlatList({
   renderTask = renderTaskRow,
   ...props
 }: Props): ReactNode {
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<TaskListItem>) =>
+      typeof item === 'string' ? renderTask(item, index) : item.element,
+    [renderTask],
+  );
   return (
     <FlatList
+      strictMode
       data={items}
       keyExtractor={getItemKey}
-      renderItem={({ item, index }) => (
-        <View style={styles.item}>
-          {typeof item === 'string' ? renderTask(item, index) : item.element}
-        </View>
-      )}
+      renderItem={renderItem}
+      CellRendererComponent={TaskListCell}
       ListEmptyComponent={emptyMessage === undefined ? null : <EmptyState message={emptyMessage} />}
+      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={taskListStyles.content}
       {...props}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { ...contentColumn, flexGrow: 1, paddingTop: spacing.lg },
-  item: { paddingBottom: ROW_GAP },
-});

@@ -1,12 +1,13 @@
 import type { Task } from '@dayfern/core/domain/task';
 import { memoizeLatest } from '@dayfern/core/logic/memoize';
-import { listOpenTasks } from '@dayfern/core/logic/tasks/views';
+import { insertByOrder } from '@dayfern/core/logic/ordering';
+import { keepFirstOccurrences } from '@dayfern/core/logic/repeats/series';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { createStore } from 'zustand/vanilla';
 import type { RecordState } from '../../store/records/recordState';
 import { selectOpenTasks } from '../../store/records/selectors';
 import { definePerRuntime, useRuntime, type Runtime } from '../../store/runtime';
+import { deferScreenUpdates, useScreenStore } from '../../store/screenUpdates';
 import { completeTask, reopenTask } from '../../store/tasks/taskActions';
 
 const COMPLETION_FEEDBACK_MS = 800;
@@ -32,7 +33,9 @@ const includeCompletingTasks = memoizeLatest(
     const missingTasks = completingTasks.filter(
       ({ id }) => !openTasks.some((task) => task.id === id),
     );
-    return missingTasks.length === 0 ? openTasks : listOpenTasks([...openTasks, ...missingTasks]);
+    return missingTasks.length === 0
+      ? openTasks
+      : keepFirstOccurrences(insertByOrder(openTasks, missingTasks));
   },
 );
 
@@ -40,25 +43,19 @@ const includeCompletingTasks = memoizeLatest(
 export function useOpenTaskIds(
   filterTasks: (openTasks: readonly Task[], records: RecordState) => readonly Task[],
 ): string[] {
-  return useStore(
-    getDisplayStore(useRuntime()),
-    useShallow(({ records, completingTasks }) =>
-      filterTasks(includeCompletingTasks(selectOpenTasks(records), completingTasks), records).map(
-        (task) => task.id,
-      ),
+  return useScreenStore(getDisplayStore(useRuntime()), ({ records, completingTasks }) =>
+    filterTasks(includeCompletingTasks(selectOpenTasks(records), completingTasks), records).map(
+      (task) => task.id,
     ),
   );
 }
 
 /** The ids of the selected done tasks, without those completed a moment ago. */
 export function useDoneTaskIds(selectTasks: (records: RecordState) => readonly Task[]): string[] {
-  return useStore(
-    getDisplayStore(useRuntime()),
-    useShallow(({ records, completingTasks }) =>
-      selectTasks(records)
-        .map((task) => task.id)
-        .filter((id) => !completingTasks.some((task) => task.id === id)),
-    ),
+  return useScreenStore(getDisplayStore(useRuntime()), ({ records, completingTasks }) =>
+    selectTasks(records)
+      .map((task) => task.id)
+      .filter((id) => !completingTasks.some((task) => task.id === id)),
   );
 }
 
@@ -75,10 +72,13 @@ export function toggleTaskCompletion(runtime: Runtime, task: Task): void {
   }
 
   const store = getDisplayStore(runtime);
-  store.setState(({ completingTasks }) => ({
-    completingTasks: [...completingTasks.filter(({ id }) => id !== task.id), task],
-  }));
-  completeTask(runtime, task.id);
+  // The lists keep the row for now, so only its ring, through useCompletingTask, is urgent.
+  deferScreenUpdates(() => {
+    store.setState(({ completingTasks }) => ({
+      completingTasks: [...completingTasks.filter(({ id }) => id !== task.id), task],
+    }));
+    completeTask(runtime, task.id);
+  });
   runtime.services.device.playLightHaptic();
   setTimeout(() => {
     store.setState(({ completingTasks }) => ({

@@ -27,7 +27,7 @@ import { spacing, typography } from '../../ui/theme';
 import { showUndoToast } from '../../ui/toast/toastStore';
 import { useTextFieldProps } from '../../ui/useTextFieldProps';
 import { WrappingTextField } from '../../ui/WrappingTextField';
-import { deleteTaskWithUndo, describeTaskLocation } from '../task/taskFeedback';
+import { deleteTaskWithUndo, describeTaskLocation, showToastIfMoved } from '../task/taskFeedback';
 import { ScheduleCard } from './ScheduleCard';
 import { StepsSection } from './StepsSection';
 import { taskDraftSchema } from './taskDraftSchema';
@@ -57,6 +57,7 @@ export function TaskForm({ task }: { task: Task }): ReactNode {
     editTasks(runtime, [task.id], (current, now) =>
       applyTaskDraft(current, initialDraft, draft, now),
     );
+    showToastIfMoved(runtime, task);
     closeSheet();
   }
 

@@ -3,10 +3,10 @@ import { Gesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useRuntime } from '../../store/runtime';
 import { durations, spacing } from '../../ui/theme';
-import { loadDeferredModules } from '../deferred';
 import { DragHandle } from '../task/DragHandle';
-import { ROW_GAP } from '../task/TaskFlatList';
+import { ROW_GAP } from '../task/taskListLayout';
 import { TaskRow } from '../task/TaskRow';
+import { openMoveMenu } from './openMoveMenu';
 import { getReorderController, getRowOffset } from './reorderController';
 
 const ReorderHandle = memo(function ReorderHandle({
@@ -26,11 +26,7 @@ const ReorderHandle = memo(function ReorderHandle({
     .onEnd((_event, isCompleted) => controller.endDrag(isCompleted));
 
   return (
-    <DragHandle
-      taskTitle={title}
-      gesture={gesture}
-      onPress={async () => (await loadDeferredModules()).openMoveMenu(runtime, taskId)}
-    />
+    <DragHandle taskTitle={title} gesture={gesture} onPress={() => openMoveMenu(runtime, taskId)} />
   );
 });
 

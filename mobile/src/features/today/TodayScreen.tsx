@@ -21,10 +21,15 @@ import { useDoneTaskIds, useOpenTaskIds } from '../task/displayedTasks';
 import type { TaskListItem } from '../task/TaskFlatList';
 import { DoneToggle } from './DoneToggle';
 import { MorningCard } from './MorningCard';
-import { ReorderableTaskList } from './ReorderableTaskList';
+import type { TodayListProps } from './ReorderableTaskList';
+import { StaticTaskList } from './StaticTaskList';
 
 const AccountNotice = createDeferredComponent((modules) => modules.AccountNotice);
 const OfferCard = createDeferredComponent((modules) => modules.OfferCard);
+const TodayList = createDeferredComponent<TodayListProps>(
+  (modules) => modules.ReorderableTaskList,
+  StaticTaskList,
+);
 const SuggestOrderPill = createDeferredComponent((modules) => modules.SuggestOrderPill);
 const SyncNotice = createDeferredComponent((modules) => modules.SyncNotice);
 
@@ -84,12 +89,12 @@ export function TodayScreen(): ReactNode {
       }
       footer={<QuickAddBar dueDate={today} onAddedHere={requestScroll} />}
     >
-      <ReorderableTaskList
+      <TodayList
         {...listProps}
         items={items}
         reorderableCount={openTaskIds.length}
         emptyMessage={todayStrings.empty}
-        ListHeaderComponent={<ListHeader openTaskIds={openTaskIds} />}
+        header={<ListHeader openTaskIds={openTaskIds} />}
       />
     </Screen>
   );

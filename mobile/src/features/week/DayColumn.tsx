@@ -1,7 +1,7 @@
 import type { DayString } from '@dayfern/core/domain/time';
 import { listTasksForDay } from '@dayfern/core/logic/tasks/views';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDateFormatter, useToday } from '../../store/hooks';
 import { weekStrings } from '../../strings/planner';
@@ -16,6 +16,10 @@ import { useDropTarget } from './weekDrag';
 const VISIBLE_CARD_COUNT = 5;
 
 type Props = { day: DayString; width: number; onAdd: (day: DayString) => void };
+
+function renderWeekCard(taskId: string): ReactElement {
+  return <WeekCard taskId={taskId} />;
+}
 
 export const DayColumn = memo(function DayColumn({ day, width, onAdd }: Props): ReactNode {
   const styles = useStyles();
@@ -34,7 +38,7 @@ export const DayColumn = memo(function DayColumn({ day, width, onAdd }: Props): 
       <SectionHeader title={dayName} />
       <TaskFlatList
         items={taskIds}
-        renderTask={(taskId) => <WeekCard taskId={taskId} />}
+        renderTask={renderWeekCard}
         initialNumToRender={VISIBLE_CARD_COUNT}
         maxToRenderPerBatch={VISIBLE_CARD_COUNT}
         windowSize={3}

@@ -1,8 +1,8 @@
 import type { DayString } from '@dayfern/core/domain/time';
 import { getLastWeekDay, listWeekDays } from '@dayfern/core/logic/days';
-import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
-  ScrollView,
+  FlatList,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -26,7 +26,7 @@ function WeekBoard({ onAdd }: { onAdd: (day: DayString) => void }): ReactNode {
   const days = listWeekDays(useToday());
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const animated = !useReducedMotion();
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<FlatList<DayString>>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
 
   // Columns widen with the system text size, so that words are not broken.
@@ -38,9 +38,6 @@ function WeekBoard({ onAdd }: { onAdd: (day: DayString) => void }): ReactNode {
   const contentWidth = days.length * (columnWidth + COLUMN_GAP) - COLUMN_GAP + 2 * spacing.lg;
   const scrollPerDay = Math.max(1, contentWidth - windowWidth) / (days.length - 1);
 
-  // The first render holds only the columns in the window; React adds the rest in the background.
-  const columnCount = useDeferredValue(days.length, Math.round(windowWidth / columnWidth));
-
   function selectScrolledDay({ contentOffset }: NativeScrollEvent): void {
     const index = Math.round(contentOffset.x / scrollPerDay);
     setSelectedIndex(Math.min(Math.max(index, 0), days.length - 1));
@@ -51,20 +48,23 @@ function WeekBoard({ onAdd }: { onAdd: (day: DayString) => void }): ReactNode {
       <DayStrip
         days={days}
         selectedIndex={selectedIndex}
-        onSelect={(index) => scrollRef.current?.scrollTo({ x: index * scrollPerDay, animated })}
+        onSelect={(index) =>
+          scrollRef.current?.scrollToOffset({ offset: index * scrollPerDay, animated })
+        }
       />
-      <ScrollView
+      <FlatList
         ref={scrollRef}
         horizontal
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => selectScrolledDay(nativeEvent)}
         contentContainerStyle={styles.columns}
-      >
-        {days.slice(0, columnCount).map((day) => (
-          <DayColumn key={day} day={day} width={columnWidth} onAdd={onAdd} />
-        ))}
-      </ScrollView>
+        data={days}
+        keyExtractor={(day) => day}
+        renderItem={({ item }) => <DayColumn day={item} width={columnWidth} onAdd={onAdd} />}
+        initialNumToRender={Math.round(windowWidth / columnWidth)}
+        maxToRenderPerBatch={1}
+      />
     </>
   );
 }

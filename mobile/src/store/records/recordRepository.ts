@@ -16,6 +16,7 @@ import {
   isArchivable,
   listBucketIndexes,
 } from '@dayfern/core/logic/storage/bucketLayout';
+import { listOpenTasks } from '@dayfern/core/logic/tasks/views';
 import type { Device } from '@dayfern/core/ports/device';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { NewerFormatError, type LocalDatabase } from '../storage/localDatabase';
@@ -183,6 +184,7 @@ export function createRecordRepository(database: LocalDatabase, device: Device):
         await Promise.all(
           START_UP_COLLECTION_NAMES.map((name) => loadCollection(name, tables[name])),
         );
+        state.setState(({ tasks }) => ({ sortedOpenTasks: listOpenTasks(tasks.values()) }));
         await loadArchivedSuccessors();
         state.setState({ loadStatus: 'ready' });
       } catch (error) {

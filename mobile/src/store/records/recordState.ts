@@ -5,6 +5,8 @@ import type { Task } from '@dayfern/core/domain/task';
 /** `tasks` holds the active tasks: open, restorable, or completed in the last 15 days. */
 export type RecordState = RecordMaps & {
   loadStatus: 'loading' | 'ready' | 'readFailed' | 'newerFormat';
+  /** `listOpenTasks` of `tasks`, updated by each commit so that an edit sorts nothing. */
+  sortedOpenTasks: readonly Task[];
   /** Archived tasks, disjoint from `tasks`. Complete only when `isHistoryLoaded`. */
   historyTasks: ReadonlyMap<string, Task>;
   isHistoryLoaded: boolean;
@@ -19,6 +21,7 @@ export const INITIAL_RECORD_STATE: RecordState = {
   reviews: new Map(),
   memory: new Map(),
   settings: new Map(),
+  sortedOpenTasks: [],
   historyTasks: new Map(),
   isHistoryLoaded: false,
   areReviewsLoaded: false,

@@ -7,15 +7,11 @@ import type { Task } from '@dayfern/core/domain/task';
 import type { TaskList } from '@dayfern/core/domain/taskList';
 import type { DayString } from '@dayfern/core/domain/time';
 import { memoizeLatest } from '@dayfern/core/logic/memoize';
-import {
-  listActiveLists,
-  listOpenTasks,
-  listTasksDoneOn,
-  listTasksForDay,
-} from '@dayfern/core/logic/tasks/views';
+import { keepFirstOccurrences } from '@dayfern/core/logic/repeats/series';
+import { listActiveLists, listTasksDoneOn, listTasksForDay } from '@dayfern/core/logic/tasks/views';
 import type { RecordState } from './recordState';
 
-const getOpenTasks = memoizeLatest((tasks: RecordState['tasks']) => listOpenTasks(tasks.values()));
+const getOpenTasks = memoizeLatest(keepFirstOccurrences);
 const getTasksDoneOn = memoizeLatest((tasks: RecordState['tasks'], day: DayString) =>
   listTasksDoneOn(tasks.values(), day),
 );
@@ -30,9 +26,9 @@ export function selectAllTasks(state: RecordState): Task[] {
   return [...state.tasks.values(), ...state.historyTasks.values()];
 }
 
-/** Every visible open task, in display order. */
+/** Every visible open task, in display order. Every other open view filters this. */
 export function selectOpenTasks(state: RecordState): readonly Task[] {
-  return getOpenTasks(state.tasks);
+  return getOpenTasks(state.sortedOpenTasks);
 }
 
 export function selectTodayTasks(state: RecordState, today: DayString): readonly Task[] {

@@ -7,17 +7,18 @@ import {
   HISTORY_LAYOUT,
   isArchivable,
 } from '@dayfern/core/logic/storage/bucketLayout';
+import { updateOpenTasks } from '@dayfern/core/logic/tasks/views';
 import type { BucketTable, StoredBucket } from './bucketTable';
 import type { RecordManifest } from './recordManifest';
 import { updateRecordMap, type RecordState } from './recordState';
 
-type TaskMaps = Pick<RecordState, 'tasks' | 'historyTasks'>;
+type TaskState = Pick<RecordState, 'tasks' | 'sortedOpenTasks' | 'historyTasks'>;
 
-/** Divides tasks between the active and the history buckets. Each method returns the next maps. */
+/** Divides tasks between the active and the history buckets. Each method returns the next state. */
 interface TaskArchive {
   /** A task goes to history only if its bucket is loaded; otherwise it stays active for now. */
-  storeTasks(maps: TaskMaps, tasks: readonly Task[], now: Timestamp): TaskMaps;
-  loadHistoryBuckets(maps: TaskMaps, buckets: StoredBucket<Task>[], now: Timestamp): TaskMaps;
+  storeTasks(state: TaskState, tasks: readonly Task[], now: Timestamp): TaskState;
+  loadHistoryBuckets(state: TaskState, buckets: StoredBucket<Task>[], now: Timestamp): TaskState;
 }
 
 function listHistoryBuckets(tasks: readonly Task[]): number[] {
@@ -28,7 +29,7 @@ function listHistoryBuckets(tasks: readonly Task[]): number[] {
  * The ids of successors that are not active although their occurrence is, because it was reopened.
  * Completing that occurrence must find them, or it would create them again.
  */
-export function listInactiveSuccessorIds(activeTasks: TaskMaps['tasks']): string[] {
+export function listInactiveSuccessorIds(activeTasks: TaskState['tasks']): string[] {
   return [...activeTasks.values()]
     .filter((task) => task.repeat !== null && task.stamps.done !== undefined)
     .map(getSuccessorId)
@@ -68,18 +69,18 @@ export function createTaskArchive(
    * A task that changes table is written to the new one before it is removed from the old one. A
    * kill in between leaves two copies, and the active copy is never the older.
    */
-  function storeTasks(maps: TaskMaps, tasks: readonly Task[], now: Timestamp): TaskMaps {
+  function storeTasks(state: TaskState, tasks: readonly Task[], now: Timestamp): TaskState {
     const [historyTasks, activeTasks] = partitionTasks(
       [...new Map(tasks.map((task) => [task.id, task])).values()],
       (task) =>
         isArchivable(task, now) &&
         historyTable.getBucket(getBucketIndex(HISTORY_LAYOUT, task.id)) !== undefined,
     );
-    const archivedTasks = historyTasks.filter((task) => maps.tasks.has(task.id));
-    const unarchivedTasks = activeTasks.filter((task) => maps.historyTasks.has(task.id));
+    const archivedTasks = historyTasks.filter((task) => state.tasks.has(task.id));
+    const unarchivedTasks = activeTasks.filter((task) => state.historyTasks.has(task.id));
 
     writeActiveTasks(activeTasks);
-    writeActiveTasks(archivedTasks.filter((task) => task !== maps.tasks.get(task.id)));
+    writeActiveTasks(archivedTasks.filter((task) => task !== state.tasks.get(task.id)));
     manifest.setBucketsSynced(listHistoryBuckets(historyTasks.filter((task) => task.dirty)), false);
     historyTable.putRecords(historyTasks, 'inOrder');
     activeTable.removeRecords(archivedTasks);
@@ -87,23 +88,24 @@ export function createTaskArchive(
     markSyncedBuckets(listHistoryBuckets([...historyTasks, ...unarchivedTasks]));
 
     return {
-      tasks: updateRecordMap(maps.tasks, activeTasks, archivedTasks),
-      historyTasks: updateRecordMap(maps.historyTasks, historyTasks, unarchivedTasks),
+      tasks: updateRecordMap(state.tasks, activeTasks, archivedTasks),
+      sortedOpenTasks: updateOpenTasks(state.sortedOpenTasks, [...activeTasks, ...archivedTasks]),
+      historyTasks: updateRecordMap(state.historyTasks, historyTasks, unarchivedTasks),
     };
   }
 
   return {
     storeTasks,
-    loadHistoryBuckets({ tasks, historyTasks }, buckets, now) {
+    loadHistoryBuckets(state, buckets, now) {
       const loadedTasks = historyTable.loadBuckets(buckets);
       markSyncedBuckets(buckets.map(({ bucketIndex }) => bucketIndex));
 
       const mergedDuplicates = loadedTasks.flatMap((historyCopy) => {
-        const activeCopy = tasks.get(historyCopy.id);
+        const activeCopy = state.tasks.get(historyCopy.id);
         return activeCopy ? mergeRecords('tasks', historyCopy, activeCopy) : [];
       });
-      const maps = { tasks, historyTasks: updateRecordMap(historyTasks, loadedTasks) };
-      return storeTasks(maps, mergedDuplicates, now);
+      const historyTasks = updateRecordMap(state.historyTasks, loadedTasks);
+      return storeTasks({ ...state, historyTasks }, mergedDuplicates, now);
     },
   };
 }

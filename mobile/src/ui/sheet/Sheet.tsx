@@ -9,7 +9,12 @@ import { Text } from '../Text';
 import { createThemedStyles, MAX_BAR_FONT_SCALE, radii, sizes, spacing } from '../theme';
 import { Touchable } from '../Touchable';
 import { useIsShortWindow } from '../useIsShortWindow';
-import { registerCancelHandler, SheetIdContext, useCloseSheet } from './sheetStore';
+import {
+  getSheetTitleId,
+  registerCancelHandler,
+  SheetIdContext,
+  useCloseSheet,
+} from './sheetStore';
 import { useSheetMotion } from './useSheetMotion';
 
 type Props = {
@@ -70,6 +75,7 @@ export function Sheet({
               </Touchable>
             </View>
             <Text
+              id={getSheetTitleId(id)}
               role="heading"
               variant="sheetTitle"
               isCentered

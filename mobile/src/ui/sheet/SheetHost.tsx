@@ -4,7 +4,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, durations, spacing } from '../theme';
-import { cancelTopSheet, handleScrimPress, SheetIdContext, useSheetStore } from './sheetStore';
+import {
+  cancelTopSheet,
+  getSheetTitleId,
+  handleScrimPress,
+  SheetIdContext,
+  useSheetStore,
+} from './sheetStore';
 
 /** A sibling of the panel: a Pressable around it would hide the panel's controls from VoiceOver. */
 function Scrim({ isVisible }: { isVisible: boolean }): ReactNode {
@@ -30,7 +36,8 @@ export function SheetHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const entries = useSheetStore((state) => state.entries);
-  const hasSheets = entries.length > 0;
+  const topEntry = entries.at(-1);
+  const hasSheets = topEntry !== undefined;
   // Keeps the Modal mounted when a sheet opens in response to the previous one's result.
   const hadSheets = useDeferredValue(hasSheets);
   if (!hasSheets && !hadSheets) return null;
@@ -38,6 +45,7 @@ export function SheetHost(): ReactNode {
   return (
     <Modal
       transparent
+      aria-labelledby={topEntry && getSheetTitleId(topEntry.id)}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

@@ -21,6 +21,11 @@ function getTopEntry(): SheetEntry | undefined {
   return useSheetStore.getState().entries.at(-1);
 }
 
+/** Names the dialog after the sheet's title. */
+export function getSheetTitleId(id: number): string {
+  return `sheetTitle${id}`;
+}
+
 /** Shows `element`, which renders a Sheet. Resolves after that sheet has left the screen. */
 export function openSheet(element: ReactElement): Promise<void> {
   // On a phone, both taps of a double tap can arrive before the Modal covers the control.
