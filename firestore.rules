@@ -7,12 +7,13 @@ service cloud.firestore {
     // The account document holds the email, Plus and usage. It has no rule of its own: only the
     // server writes it, and the app receives its fields from the callables.
     match /users/{uid} {
-      // Tokens outlive accounts, so the account document must still exist.
+      // Only the token of an email sign-in has `sessionId`. Tokens outlive a revocation and a
+      // deletion, so the account document must still list it.
       function isBoundOwner() {
         return request.auth != null
           && request.auth.uid == uid
-          && request.auth.token.get('bound', false) == true
-          && exists(/databases/$(database)/documents/users/$(uid));
+          && request.auth.token.sessionId
+            in get(/databases/$(database)/documents/users/$(uid)).data.sessionIds;
       }
 
       // No rule allows a delete: a deleted record stays as a tombstone for the other devices.

@@ -24,6 +24,10 @@ const CALLERS = {
   'another user': async () => connectAsBoundUser(await createAccountDocument()),
   'a guest with the same uid': connectAsGuest,
   'a signed-out client': connectSignedOut,
+  'a revoked session of the owner': async (uid) => {
+    await adminFirestore.doc(`users/${uid}`).update({ sessionIds: ['other'] });
+    return connectAsBoundUser(uid);
+  },
   'a deleted user': async (uid) => {
     await adminFirestore.doc(`users/${uid}`).delete();
     return connectAsBoundUser(uid);
@@ -87,6 +91,7 @@ describe.each(Object.keys(CALLERS))('%s', (caller) => {
     { plusExpiresAt: Number.MAX_SAFE_INTEGER },
     { aiUsage: { chatCount: 0 } },
     { email: 'someone@example.com' },
+    { sessionIds: ['other'] },
   ])('cannot write %j to the account document', async (fields) => {
     const request = firestore.doc(`users/${uid}`).set(fields, { merge: true });
     expect(await getVerdict(request)).toBe('denied');

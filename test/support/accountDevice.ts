@@ -1,5 +1,7 @@
 import { GUEST_ACCOUNT_STATUS } from '@dayfern/core/domain/account';
 import { CallError } from '@dayfern/core/ports/callable';
+import { signIn } from '@dayfern/mobile/src/store/account/accountActions';
+import { getAccountSession } from '@dayfern/mobile/src/store/account/accountSession';
 import { startSessionWorker } from '@dayfern/mobile/src/store/account/sessionWorker';
 import { addTasks } from '@dayfern/mobile/src/store/tasks/taskActions';
 import { onTestFinished } from 'vitest';
@@ -8,6 +10,7 @@ import { startSyncDevice, TEST_UID, waitUntilIdle } from './syncedDevice';
 import { createMemoryStorage, createTestRuntime, TEST_NOW } from './testRuntime';
 
 export const TEST_EMAIL = 'jo@example.com';
+const GUEST_USER = { uid: 'guest', isAnonymous: true };
 
 /** Awaits `interceptStep` before and after each method of `port`. */
 function interceptMethods(port, interceptStep) {
@@ -27,12 +30,19 @@ function createMemoryBackend(device) {
   const { refusedUids: deletedUids } = device.syncServer;
   return {
     async callFunction(functionName) {
+      device.user ??= GUEST_USER;
       const { uid, isAnonymous } = device.user;
+      if (device.isSessionRevoked && !isAnonymous) throw new CallError('sessionRevoked', 'Revoked');
       if (deletedUids.has(uid)) throw new CallError('accountDeleted', 'The account is deleted');
 
       const account = { ...GUEST_ACCOUNT_STATUS, email: TEST_EMAIL };
       const response = { reply: null, account, serverTime: TEST_NOW };
       if (functionName === 'account-deleteAccount') deletedUids.add(uid);
+      if (functionName === 'account-verifyCode')
+        return {
+          ...response,
+          reply: { ownerUid: device.emailOwnerUid, hasData: device.accountHasData },
+        };
       if (functionName !== 'account-completeSignIn') return response;
 
       if (!isAnonymous || !device.isEmailVerified)
@@ -55,10 +65,16 @@ export async function createAccountDevice() {
 
   const device = {
     syncServer: createMemorySyncServer(),
-    user: { uid: 'guest', isAnonymous: true },
+    user: GUEST_USER,
+    emailOwnerUid: TEST_UID,
     isEmailVerified: true,
     accountHasData: true,
     interceptNetwork: async () => undefined,
+    isSessionRevoked: false,
+    revokeSession() {
+      device.isSessionRevoked = true;
+      device.syncServer.refusedUids.add(TEST_UID);
+    },
     killAtStep: (stepIndex) => void (app.remainingStepCount = stepIndex),
     isKilled: () => app.remainingStepCount < 0,
     listTitles: () =>
@@ -91,7 +107,10 @@ export async function createAccountDevice() {
   const session = {
     getUser: () => device.user,
     signIn: (customToken) => void (device.user = { uid: customToken, isAnonymous: false }),
-    signOut: () => void (device.user = null),
+    signOut() {
+      if (device.isSessionRevoked) device.syncServer.refusedUids.delete(TEST_UID);
+      Object.assign(device, { user: null, isSessionRevoked: false });
+    },
   };
 
   addTasks((await startSyncDevice(device.syncServer)).runtime, [
@@ -101,4 +120,26 @@ export async function createAccountDevice() {
   addTasks(device.runtime, [{ title: 'Local', source: 'typed' }]);
   await waitUntilIdle();
   return device;
+}
+
+export async function createBoundDevice() {
+  const device = await createAccountDevice();
+  await signIn(device.runtime, TEST_EMAIL, 'merge');
+  await waitUntilIdle();
+  return device;
+}
+
+export function rejectAsOffline() {
+  return Promise.reject(new CallError('offline', 'No connection'));
+}
+
+export async function readOutcome(device) {
+  await waitUntilIdle();
+  return {
+    session: { signOutReason: undefined, ...(await getAccountSession(device.runtime).read()) },
+    titles: device.listTitles(),
+    user: device.user,
+    accountTaskCount: device.syncServer.getAccount(TEST_UID).collections.tasks.size,
+    isAccountDeleted: device.syncServer.refusedUids.has(TEST_UID),
+  };
 }

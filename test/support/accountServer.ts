@@ -12,10 +12,15 @@ import { ports } from './testAddresses';
 
 const identity = await createSigningIdentity();
 
-function createCaller(services, { uid = randomUUID(), ipAddress = randomUUID() }) {
+function createCaller(services, { uid = randomUUID(), sessionId = uid, ipAddress = randomUUID() }) {
   function callFunction(name, data = null) {
     const handler = accountHandlers.find(({ callable }) => callable.name === name);
-    return runHandler(handler, services, { uid, ipAddress, data, byteCount: 0 });
+    return runHandler(handler, services, {
+      caller: { uid, sessionId },
+      ipAddress,
+      data,
+      byteCount: 0,
+    });
   }
 
   /** Resolves with the code from the delivered mail. */
@@ -26,6 +31,7 @@ function createCaller(services, { uid = randomUUID(), ipAddress = randomUUID() }
 
   return {
     uid,
+    sessionId,
     callFunction,
     requestCode,
     readStatus: async () => (await callFunction('getStatus')).account,
@@ -50,6 +56,12 @@ export function createAccountServer() {
     now: Date.now(),
     smtpPort: ports.smtp,
     createCaller: (options = {}) => createCaller(server.services, options),
+    /** Resolves with a caller that uses the token of a new sign-in. */
+    async signInDevice(email) {
+      const guest = server.createCaller();
+      const { reply } = await guest.signIn(email);
+      return server.createCaller({ uid: reply.uid, sessionId: guest.uid });
+    },
     services: {
       ...createServerServices(),
       getNow: () => server.now,

@@ -22,12 +22,12 @@ export const adminFirestore = createServerServices().firestore;
 /** Creates an account document and returns its uid. */
 export async function createAccountDocument() {
   const uid = randomUUID();
-  await adminFirestore.doc(`users/${uid}`).set(GUEST_ACCOUNT_STATUS);
+  await adminFirestore.doc(`users/${uid}`).set({ ...GUEST_ACCOUNT_STATUS, sessionIds: [uid] });
   return uid;
 }
 
 export function connectAsBoundUser(uid) {
-  return environment.authenticatedContext(uid, { bound: true }).firestore();
+  return environment.authenticatedContext(uid, { sessionId: uid }).firestore();
 }
 
 export function connectAsGuest(uid) {

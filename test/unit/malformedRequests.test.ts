@@ -7,12 +7,13 @@ import { createCompanionRequest, createSharedTask } from '../support/companion/r
 
 const PROPERTY_OPTIONS = { seed: 20270107 };
 const NESTING_DEPTH = 50_000;
+const CALLER = { uid: 'user', sessionId: 'user' };
 
 const handlers = [...companionHandlers, ...accountHandlers];
 
 /** The services are empty, so a request that passes validation fails with a TypeError instead. */
 async function expectRefusal(handler, call, code) {
-  const incomingCall = { uid: 'user', ipAddress: 'address', data: {}, byteCount: 0, ...call };
+  const incomingCall = { caller: CALLER, ipAddress: 'address', data: {}, byteCount: 0, ...call };
   await expect(runHandler(handler, {}, incomingCall)).rejects.toMatchObject({
     name: 'CallError',
     code,
@@ -40,7 +41,7 @@ describe.each(handlers.map((handler) => [handler.callable.name, handler]))(
     }
 
     test('refuses a caller that is not signed in', () =>
-      expectRefusal(handler, { uid: undefined }, 'unauthenticated'));
+      expectRefusal(handler, { caller: undefined }, 'unauthenticated'));
 
     test('refuses data that is not a request object', () => {
       const dataArbitrary = fc.oneof(

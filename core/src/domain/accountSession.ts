@@ -14,17 +14,33 @@ export type PendingSignIn = {
   uid: string | null;
 };
 
+/** A sign-out that the user did not ask for. The device keeps its records. */
+type ForcedSignOut = {
+  /** Removed when the user dismisses the notice. */
+  signOutReason: 'accountDeleted' | 'sessionRevoked' | 'credentialLost';
+  /** The account that the records were synced with. */
+  previousUid?: string;
+};
+
 /**
  * The relation of this device to an account. It is stored before each step, and each step is
  * idempotent, so an interrupted change resumes. Only `guest` and `bound` are at rest.
  */
 export type AccountSession =
-  | { phase: 'guest'; isAccountGone: boolean }
+  | ({ phase: 'guest' } & Partial<ForcedSignOut>)
   | PendingSignIn
   | { phase: 'bound'; uid: string }
   | { phase: 'erasing'; next: AccountSession }
   | { phase: 'deleting' }
-  | { phase: 'signingOut'; isAccountGone: boolean };
+  | ({ phase: 'signingOut' } & Partial<ForcedSignOut>);
+
+export function forceSignOut(
+  session: AccountSession,
+  signOutReason: ForcedSignOut['signOutReason'],
+): AccountSession {
+  const previousUid = session.phase === 'bound' ? session.uid : undefined;
+  return { phase: 'signingOut', signOutReason, previousUid };
+}
 
 /** While true, the stored credential belongs to an account that the user has left. */
 export function isLeavingAccount({ phase }: AccountSession): boolean {

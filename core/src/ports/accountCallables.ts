@@ -37,7 +37,7 @@ export const verifyCodeCallable = defineCallable({
   group: 'account',
   name: 'verifyCode',
   requestSchema: codeRequestSchema,
-  replySchema: v.object({ hasData: v.boolean() }),
+  replySchema: v.object({ ownerUid: v.nullable(v.string()), hasData: v.boolean() }),
   maxRequestBytes: MAX_REQUEST_BYTES,
 });
 

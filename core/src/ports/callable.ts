@@ -32,6 +32,7 @@ export type CommonErrorCode =
   | 'notConfigured'
   | 'unauthenticated'
   | 'accountDeleted'
+  | 'sessionRevoked'
   | 'invalidRequest'
   | 'requestTooLarge'
   | 'rateLimited'

@@ -1,6 +1,7 @@
 import { GUEST_ACCOUNT_STATUS, type AccountStatus } from '@dayfern/core/domain/account';
 import { CallError } from '@dayfern/core/ports/callable';
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { assertSessionActive, type Caller } from './caller';
 
 /** `users/{uid}`. Only the server writes it. Update it, never set it: it must not outlive deletion. */
 export function getAccountReference(firestore: Firestore, uid: string): DocumentReference {
@@ -22,19 +23,24 @@ export function toAccountStatus(accountData: Partial<AccountStatus> | undefined)
   return { email, plusActive, plusExpiresAt, aiUsage };
 }
 
-/** Creates the account document on a guest's first call. */
+export async function readAccountStatus(firestore: Firestore, uid: string): Promise<AccountStatus> {
+  return toAccountStatus((await getAccountReference(firestore, uid).get()).data());
+}
+
+/** Creates the document on a guest's first call. Refuses a deleted account and a revoked session. */
 export async function readOrCreateAccount(
   firestore: Firestore,
-  uid: string,
+  caller: Caller,
 ): Promise<AccountStatus> {
-  const reference = getAccountReference(firestore, uid);
+  const reference = getAccountReference(firestore, caller.uid);
   const snapshot = await reference.get();
+  assertSessionActive(snapshot.data(), caller);
   if (snapshot.exists) return toAccountStatus(snapshot.data());
 
   return firestore.runTransaction(async (transaction) => {
     const [account, deletionMarker] = await transaction.getAll(
       reference,
-      getDeletionMarkerReference(firestore, uid),
+      getDeletionMarkerReference(firestore, caller.uid),
     );
     if (deletionMarker?.exists)
       throw new CallError('accountDeleted', 'The account of this token is deleted');

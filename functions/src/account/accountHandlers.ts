@@ -11,7 +11,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { verifyReceiptHandler } from '../billing/verifyReceiptHandler';
 import { defineHandler, type Handler } from '../callable/runHandler';
 import { deleteAccount } from './accountDeletion';
-import { getAccountReference, readOrCreateAccount } from './accountDocument';
+import { getAccountReference, readAccountStatus } from './accountDocument';
 import { buildEmailChangedMail } from './accountMails';
 import type { AccountCallContext, AccountServerServices } from './accountServerServices';
 import { assertEmailVerified, consumeCode, sendCode } from './emailCodes';
@@ -41,20 +41,22 @@ const verifyCodeHandler = defineHandler(
     const { firestore } = context.services;
     await consumeCode(context, request);
     const owner = await getEmailOwnerReference(firestore, request.email).get();
-    return { reply: { hasData: owner.exists && (await hasContent(firestore, owner.get('uid'))) } };
+    const ownerUid: string | null = owner.get('uid') ?? null;
+    const hasData = ownerUid !== null && (await hasContent(firestore, ownerUid));
+    return { reply: { ownerUid, hasData } };
   },
 );
 
 const completeSignInHandler = defineHandler(
   completeSignInCallable,
   async ({ email }, context: AccountCallContext) => {
-    const { services } = context;
+    const { services, sessionId } = context;
     await assertEmailVerified(context, email);
-    const uid = await bindEmail(services, context.uid, email);
+    const uid = await bindEmail(services, context, email);
     const [customToken, hasData, account] = await Promise.all([
-      services.auth.createCustomToken(uid, { bound: true }),
+      services.auth.createCustomToken(uid, { sessionId }),
       hasContent(services.firestore, uid),
-      readOrCreateAccount(services.firestore, uid),
+      readAccountStatus(services.firestore, uid),
     ]);
     return { reply: { uid, customToken, hasData }, account };
   },
@@ -63,9 +65,9 @@ const completeSignInHandler = defineHandler(
 const changeEmailHandler = defineHandler(
   changeEmailCallable,
   async ({ email, code }, context: AccountCallContext) => {
-    const { uid, account, services } = context;
+    const { account, services } = context;
     await consumeCode(context, { email, code });
-    const previousEmail = await replaceEmail(services.firestore, uid, email);
+    const previousEmail = await replaceEmail(services.firestore, context, email);
     if (previousEmail !== email) {
       // The previous mailbox may no longer exist, which must not fail the change. The mailer logs it.
       await services.mailer

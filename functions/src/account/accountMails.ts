@@ -18,7 +18,7 @@ export function buildEmailChangedMail(previousEmail: string, newEmail: string): 
     to: previousEmail,
     subject: 'Your Dayfern email has changed',
     text: [
-      `Your Dayfern account now uses ${newEmail}. This address no longer signs in to it.`,
+      `Your Dayfern account now uses ${newEmail}. This address no longer signs in to it, and your other devices are signed out.`,
       'If that was not you, please reply to this email.',
     ].join('\n\n'),
   };

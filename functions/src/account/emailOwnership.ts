@@ -1,10 +1,16 @@
 import type { AccountErrorCode } from '@dayfern/core/ports/accountCallables';
 import { CallError } from '@dayfern/core/ports/callable';
-import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentReference,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { transferPurchases } from '../billing/purchaseOwnership';
+import { hashIdentifier } from '../hashIdentifier';
 import type { ServerServices } from '../serverServices';
 import { getAccountReference, toAccountStatus } from './accountDocument';
-import { hashIdentifier } from '../hashIdentifier';
+import { assertSessionActive, type Caller } from './caller';
 
 /** Holds the `uid` that owns `email`. One document per address makes ownership unique. */
 export function getEmailOwnerReference(firestore: Firestore, email: string): DocumentReference {
@@ -19,23 +25,13 @@ async function findOwnerUid(
   return (await transaction.get(getEmailOwnerReference(firestore, email))).get('uid');
 }
 
-function assignEmail(
-  firestore: Firestore,
-  transaction: Transaction,
-  uid: string,
-  email: string,
-): void {
-  transaction.create(getEmailOwnerReference(firestore, email), { uid });
-  transaction.update(getAccountReference(firestore, uid), { email });
-}
-
 /**
- * Binds a new address to the guest, or moves the guest's purchases to the address's account.
- * Resolves with the uid that owns `email`.
+ * Binds a new address to the guest, or moves the guest's session and purchases to the address's
+ * account. Resolves with the uid that owns `email`.
  */
 export function bindEmail(
   { firestore, getNow }: ServerServices,
-  guestUid: string,
+  { uid: guestUid, sessionId }: Caller,
   email: string,
 ): Promise<string> {
   return firestore.runTransaction(async (transaction) => {
@@ -47,28 +43,35 @@ export function bindEmail(
       throw new CallError('invalidRequest', 'The caller is already bound to another email');
 
     if (ownerUid === undefined) {
-      assignEmail(firestore, transaction, guestUid, email);
+      transaction.create(getEmailOwnerReference(firestore, email), { uid: guestUid });
+      transaction.update(guest.ref, { email, sessionIds: [sessionId] });
       return guestUid;
     }
     const owner = await transaction.get(getAccountReference(firestore, ownerUid));
     transferPurchases(transaction, guest, owner, getNow());
+    transaction.update(owner.ref, { sessionIds: FieldValue.arrayUnion(sessionId) });
     return ownerUid;
   });
 }
 
-/** Resolves with the account's previous address. */
-export function replaceEmail(firestore: Firestore, uid: string, email: string): Promise<string> {
+/** Also revokes every session but the caller's. Resolves with the account's previous address. */
+export function replaceEmail(firestore: Firestore, caller: Caller, email: string): Promise<string> {
+  const { uid, sessionId } = caller;
   return firestore.runTransaction(async (transaction) => {
     const ownerUid = await findOwnerUid(firestore, transaction, email);
     const account = await transaction.get(getAccountReference(firestore, uid));
+    // Of two devices that change the email at once, the second must not undo its revocation.
+    assertSessionActive(account.data(), caller);
     const previousEmail = toAccountStatus(account.data()).email;
     if (previousEmail === null) throw new CallError('invalidRequest', 'The caller has no email');
-    if (ownerUid === uid) return previousEmail;
-    if (ownerUid !== undefined)
+    if (ownerUid !== undefined && ownerUid !== uid)
       throw new CallError<AccountErrorCode>('emailInUse', 'Another account owns email');
 
-    transaction.delete(getEmailOwnerReference(firestore, previousEmail));
-    assignEmail(firestore, transaction, uid, email);
+    if (email !== previousEmail) {
+      transaction.delete(getEmailOwnerReference(firestore, previousEmail));
+      transaction.create(getEmailOwnerReference(firestore, email), { uid });
+    }
+    transaction.update(account.ref, { email, sessionIds: [sessionId] });
     return previousEmail;
   });
 }

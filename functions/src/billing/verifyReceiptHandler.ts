@@ -1,5 +1,5 @@
 import { verifyReceiptCallable } from '@dayfern/core/ports/accountCallables';
-import { readOrCreateAccount } from '../account/accountDocument';
+import { readAccountStatus } from '../account/accountDocument';
 import type { AccountCallContext } from '../account/accountServerServices';
 import { hashIdentifier } from '../hashIdentifier';
 import { defineHandler } from '../callable/runHandler';
@@ -27,6 +27,6 @@ export const verifyReceiptHandler = defineHandler(
         { uid, transfersOwnership: false },
       );
     }
-    return { reply: null, account: await readOrCreateAccount(services.firestore, uid) };
+    return { reply: null, account: await readAccountStatus(services.firestore, uid) };
   },
 );

@@ -6,6 +6,7 @@ import {
   type CallableRequest,
   type HttpsFunction,
 } from 'firebase-functions/https';
+import { toCaller } from '../account/caller';
 import type { ServerServices } from '../serverServices';
 import { getCallerAddress } from './callerAddress';
 import { isDecodable } from './isDecodable';
@@ -21,7 +22,7 @@ const LARGE_REQUEST_OPTIONS: CallableOptions = { memory: '1GiB', concurrency: 10
 
 function toIncomingCall({ auth, data, rawRequest }: CallableRequest): IncomingCall {
   return {
-    uid: auth?.uid,
+    caller: auth && toCaller(auth.token),
     ipAddress: getCallerAddress(rawRequest.get('x-forwarded-for'), rawRequest.ip),
     data,
     byteCount: rawRequest.rawBody.length,

@@ -1,24 +1,25 @@
 import type { AccountStatus } from '@dayfern/core/domain/account';
 import { CallError, type Callable, type CallableResponse } from '@dayfern/core/ports/callable';
 import { readOrCreateAccount } from '../account/accountDocument';
+import type { Caller } from '../account/caller';
 import type { ServerServices } from '../serverServices';
 import { addErrorDetails } from './addErrorDetails';
 import { parseRequest } from './parseRequest';
 
 export type IncomingCall = {
-  uid: string | undefined;
+  caller: Caller | undefined;
   ipAddress: string;
   data: unknown;
   byteCount: number;
 };
 
-type SignedInCall<Services> = { uid: string; ipAddress: string; services: Services };
+type SignedInCall<Services> = Caller & { ipAddress: string; services: Services };
 
 export type CallContext<Services> = SignedInCall<Services> & { account: AccountStatus };
 
 export interface Handler<Services, Request = unknown, Reply = unknown> {
   callable: Callable<Request, Reply>;
-  /** Must refuse a deleted account. `defineHandler` and `defineMeteredHandler` both do. */
+  /** Must refuse a deleted account and a revoked session, as `defineHandler` does. */
   handleRequest(
     request: Request,
     call: SignedInCall<Services>,
@@ -36,7 +37,7 @@ export function defineHandler<Services extends ServerServices, Request, Reply>(
   return {
     callable,
     async handleRequest(request, call) {
-      const account = await readOrCreateAccount(call.services.firestore, call.uid);
+      const account = await readOrCreateAccount(call.services.firestore, call);
       try {
         const result = await createReply(request, { ...call, account });
         return { reply: result.reply, account: result.account ?? account };
@@ -51,13 +52,13 @@ export function defineHandler<Services extends ServerServices, Request, Reply>(
 export async function runHandler<Services extends ServerServices, Request, Reply>(
   handler: Handler<Services, Request, Reply>,
   services: Services,
-  { uid, ipAddress, data, byteCount }: IncomingCall,
+  { caller, ipAddress, data, byteCount }: IncomingCall,
 ): Promise<CallableResponse<Reply>> {
-  if (uid === undefined) throw new CallError('unauthenticated', 'Request has no ID token');
+  if (!caller) throw new CallError('unauthenticated', 'Request has no valid ID token');
 
   const request = parseRequest(handler.callable, data, byteCount);
   try {
-    const result = await handler.handleRequest(request, { uid, ipAddress, services });
+    const result = await handler.handleRequest(request, { ...caller, ipAddress, services });
     return { ...result, serverTime: services.getNow() };
   } catch (error) {
     throw addErrorDetails(error, { serverTime: services.getNow() });

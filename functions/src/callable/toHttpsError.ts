@@ -5,6 +5,7 @@ import * as logger from 'firebase-functions/logger';
 const STATUS_BY_ERROR_CODE: Record<string, FunctionsErrorCode> = {
   unauthenticated: 'unauthenticated',
   accountDeleted: 'permission-denied',
+  sessionRevoked: 'permission-denied',
   invalidRequest: 'invalid-argument',
   requestTooLarge: 'invalid-argument',
   rateLimited: 'resource-exhausted',

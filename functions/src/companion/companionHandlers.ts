@@ -12,9 +12,9 @@ import {
 
 const refundAbandonedRequestsHandler = defineHandler(
   refundAbandonedRequestsCallable,
-  async ({ requestIds }, { uid, services }: CallContext<CompanionServices>) => ({
+  async ({ requestIds }, call: CallContext<CompanionServices>) => ({
     reply: null,
-    account: await refundAbandonedUses(services, uid, requestIds),
+    account: await refundAbandonedUses(call.services, call, requestIds),
   }),
 );
 

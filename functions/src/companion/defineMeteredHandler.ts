@@ -23,10 +23,10 @@ export function defineMeteredHandler<Request extends { context: CompanionContext
   return {
     callable,
     async handleRequest(request, call) {
-      const { uid, ipAddress, services } = call;
+      const { ipAddress, services } = call;
       const { context, ...input } = request;
       const { requestId, timeZone, localDateTime, locale, tone } = context;
-      const account = await reserveUse(services, uid, {
+      const account = await reserveUse(services, call, {
         charge: { requestId, feature: getFeature(request) },
         timeZone,
         rateLimits: toRateLimits(services.ceilings, ipAddress),
@@ -40,7 +40,7 @@ export function defineMeteredHandler<Request extends { context: CompanionContext
         );
         return { reply, account };
       } catch (error) {
-        throw addErrorDetails(error, { account: await refundUse(services, uid, requestId) });
+        throw addErrorDetails(error, { account: await refundUse(services, call, requestId) });
       }
     },
   };

@@ -5,6 +5,7 @@ import {
   readOrCreateAccount,
   toAccountStatus,
 } from '../account/accountDocument';
+import { assertSessionActive, type Caller } from '../account/caller';
 import { addErrorDetails } from '../callable/addErrorDetails';
 import type { ServerServices } from '../serverServices';
 import { createKeyedQueue } from './keyedQueue';
@@ -24,11 +25,11 @@ const enqueueForAccount = createKeyedQueue();
 /** For an existing account this takes two round trips: one batched read and the commit. */
 function updateUsage(
   { firestore, getNow }: ServerServices,
-  uid: string,
+  caller: Caller,
   computeUsage: (usage: Usage) => Usage,
   rateLimits: readonly RateLimit[] = [],
 ): Promise<AccountStatus> {
-  const reference = getAccountReference(firestore, uid);
+  const reference = getAccountReference(firestore, caller.uid);
 
   /** Resolves to null if the account document does not exist. */
   async function applyUpdate(transaction: Transaction): Promise<AccountStatus | null> {
@@ -39,6 +40,7 @@ function updateUsage(
       reference,
     );
     if (!accountData) return null;
+    assertSessionActive(accountData, caller);
 
     const storedUsage = {
       account: toAccountStatus(accountData),
@@ -58,22 +60,22 @@ function updateUsage(
     const account = await firestore.runTransaction(applyUpdate);
     if (account) return account;
     // Creates the document of a new guest, and refuses a deleted account.
-    await readOrCreateAccount(firestore, uid);
+    await readOrCreateAccount(firestore, caller);
     return runUpdate();
   }
 
-  return enqueueForAccount(uid, runUpdate);
+  return enqueueForAccount(caller.uid, runUpdate);
 }
 
 export function reserveUse(
   services: ServerServices,
-  uid: string,
+  caller: Caller,
   reservation: { charge: Charge; timeZone: string; rateLimits: readonly RateLimit[] },
 ): Promise<AccountStatus> {
   const { charge, timeZone, rateLimits } = reservation;
   return updateUsage(
     services,
-    uid,
+    caller,
     (usage) => addCharge(usage, charge, timeZone, services.getNow()),
     rateLimits,
   );
@@ -82,16 +84,16 @@ export function reserveUse(
 /** Rate limits are not refunded: a failed request costs the operator as much as any other. */
 export function refundUse(
   services: ServerServices,
-  uid: string,
+  caller: Caller,
   requestId: string,
 ): Promise<AccountStatus> {
-  return updateUsage(services, uid, (usage) => removeCharge(usage, requestId));
+  return updateUsage(services, caller, (usage) => removeCharge(usage, requestId));
 }
 
 export function refundAbandonedUses(
   services: ServerServices,
-  uid: string,
+  caller: Caller,
   requestIds: readonly string[],
 ): Promise<AccountStatus> {
-  return updateUsage(services, uid, (usage) => requestIds.reduce(removeAbandonedCharge, usage));
+  return updateUsage(services, caller, (usage) => requestIds.reduce(removeAbandonedCharge, usage));
 }

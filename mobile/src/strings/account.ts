@@ -5,6 +5,7 @@ import { CallError, type CommonErrorCode } from '@dayfern/core/ports/callable';
 export const accountStrings = {
   sectionTitle: 'Account',
   guest: 'Guest on this device',
+  dismissNotice: 'Dismiss the account notice',
 };
 
 export const emailStrings = {
@@ -54,7 +55,8 @@ export const signInStrings = {
 
 export const changeEmailStrings = {
   title: 'Change email',
-  introduction: 'We send a code to the new address, and a short note to the old one.',
+  introduction:
+    'We send a code to the new address, and a short note to the old one. Your other devices are then signed out, and keep their tasks.',
   done: 'Your email has changed.',
 };
 
@@ -82,11 +84,17 @@ export const deleteAccountStrings = {
     'This device is erased. Keep the app installed, and your account is deleted as soon as Dayfern is back online.',
 };
 
+export const sessionRevokedStrings = {
+  title: 'You are signed out here',
+  message:
+    'Your account’s email was changed on another device. Nothing was lost. Sign in with the new email, and your tasks sync again.',
+  signIn: 'Sign in',
+};
+
 export const accountGoneStrings = {
   title: 'You are a guest again',
   message:
     'Your account was deleted, or this device’s sign-in has ended. Your tasks are still here, but they no longer sync.',
-  dismiss: 'Dismiss the account notice',
   keep: 'Keep my tasks',
   erase: 'Erase this device',
   eraseConfirmation: {

@@ -9,6 +9,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   notConfigured: 'Lisa is not available in this version of Dayfern.',
   unauthenticated: COULD_NOT_ANSWER,
   accountDeleted: 'This account has been deleted. Your tasks are still on this device.',
+  sessionRevoked: 'You are signed out here. Your tasks are still on this device.',
   invalidRequest: COULD_NOT_ANSWER,
   requestTooLarge: 'That is too large to send to Lisa. Nothing was lost.',
   rateLimited: 'Lisa is very busy. Please try again later.',

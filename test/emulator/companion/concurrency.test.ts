@@ -1,10 +1,7 @@
 import { expect, test, vi } from 'vitest';
-import {
-  createCompanionUser,
-  createTestServices,
-  getOutcome,
-} from '../../support/companion/companionUser';
+import { createCompanionUser, createTestServices } from '../../support/companion/companionUser';
 import { createSharedTask } from '../../support/companion/requests';
+import { getOutcome } from '../../support/getOutcome';
 
 test('50 simultaneous reservations against a limit of 3 grant exactly 3', async () => {
   const user = await createCompanionUser();
@@ -32,9 +29,7 @@ test('two server instances that race for the last use grant it once', async () =
   const outcomes = await Promise.all(
     instances.map(({ reserveUse }, index) => {
       const charge = { requestId: String(index), feature: 'eveningReview' };
-      return getOutcome(
-        reserveUse(services, user.uid, { charge, timeZone: 'UTC', rateLimits: [] }),
-      );
+      return getOutcome(reserveUse(services, user, { charge, timeZone: 'UTC', rateLimits: [] }));
     }),
   );
 

@@ -5,10 +5,10 @@ import { expect, test, vi } from 'vitest';
 import {
   createCompanionUser,
   createTestServices,
-  getOutcome,
   PLUS_ACCOUNT,
   SERVER_NOW,
 } from '../../support/companion/companionUser';
+import { getOutcome } from '../../support/getOutcome';
 
 test.each([
   ['transcribeVoice', 3],
@@ -33,6 +33,11 @@ test('the token of a deleted account is refused', async () => {
   const user = await createCompanionUser();
   await getDeletionMarkerReference(user.accountReference.firestore, user.uid).create({});
   expect(await getOutcome(user.callFunction('chat'))).toBe('accountDeleted');
+});
+
+test('the token of a revoked session is refused', async () => {
+  const user = await createCompanionUser({ account: { sessionIds: ['other'] } });
+  expect(await getOutcome(user.callFunction('chat'))).toBe('sessionRevoked');
 });
 
 test('splitTask counts as a chat message', async () => {

@@ -4,10 +4,10 @@ import { expect, test } from 'vitest';
 import {
   createCompanionUser,
   createTestServices,
-  getOutcome,
   PLUS_ACCOUNT,
 } from '../../support/companion/companionUser';
 import { JPEG_MARKERS, readAudioFixture } from '../../support/companion/requests';
+import { getOutcome } from '../../support/getOutcome';
 
 const oversizeBytes = Buffer.alloc(MAX_MEDIA_BYTES + 1);
 const chatterJpeg = await renderScreenshot('lightChat', ['What a lovely evening']);

@@ -2,12 +2,9 @@ import { getDeletionMarkerReference } from '@dayfern/functions/src/account/accou
 import { createModelAssistant } from '@dayfern/functions/src/adapters/model/createModelAssistant';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import {
-  createCompanionUser,
-  createTestServices,
-  getOutcome,
-} from '../../support/companion/companionUser';
+import { createCompanionUser, createTestServices } from '../../support/companion/companionUser';
 import { startModelServer } from '../../support/companion/modelServer';
+import { getOutcome } from '../../support/getOutcome';
 
 function createUserWithChat(replyToChat, services = {}) {
   return createCompanionUser({

@@ -32,13 +32,14 @@ export async function createCompanionUser({
   ipAddress = randomUUID(),
 } = {}) {
   const uid = randomUUID();
+  const caller = { uid, sessionId: uid };
   const accountReference = getAccountReference(services.firestore, uid);
   if (account) await accountReference.create({ ...GUEST_ACCOUNT_STATUS, ...account });
 
   function sendRequest(callableName, data) {
     const handler = companionHandlers.find(({ callable }) => callable.name === callableName);
     const byteCount = Buffer.byteLength(JSON.stringify({ data }));
-    return runHandler(handler, services, { uid, ipAddress, data, byteCount });
+    return runHandler(handler, services, { caller, ipAddress, data, byteCount });
   }
 
   function callFunction(callableName, fields) {
@@ -46,7 +47,7 @@ export async function createCompanionUser({
   }
 
   return {
-    uid,
+    ...caller,
     accountReference,
     sendRequest,
     callFunction,
@@ -55,12 +56,4 @@ export async function createCompanionUser({
     },
     readUsage: async () => (await accountReference.get()).get('aiUsage'),
   };
-}
-
-/** Resolves to `granted` or to the code of the refusal. */
-export function getOutcome(response) {
-  return response.then(
-    () => 'granted',
-    (error) => error.code ?? error,
-  );
 }

@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
-import { deleteAccount, dismissAccountGoneNotice } from '../../store/account/accountActions';
+import { deleteAccount, dismissSignOutNotice } from '../../store/account/accountActions';
 import { useAccountSession } from '../../store/account/accountSession';
 import { useRuntime } from '../../store/runtime';
-import { accountGoneStrings } from '../../strings/account';
+import { accountGoneStrings, accountStrings, sessionRevokedStrings } from '../../strings/account';
 import { DismissibleCard } from '../../ui/DismissibleCard';
 import { Pill } from '../../ui/Pill';
 import { confirmAction } from '../../ui/sheet/confirmAction';
 import { Text } from '../../ui/Text';
+import { runSignInFlow } from './accountFlows';
 import { UnfinishedChangeNotice } from './UnfinishedChangeNotice';
 
 function AccountGoneCard(): ReactNode {
   const runtime = useRuntime();
-  const { title, message, dismiss, keep, erase, eraseConfirmation } = accountGoneStrings;
+  const { title, message, keep, erase, eraseConfirmation } = accountGoneStrings;
 
   function dismissCard(): void {
-    void dismissAccountGoneNotice(runtime);
+    void dismissSignOutNotice(runtime);
   }
 
   async function eraseIfConfirmed(): Promise<void> {
@@ -25,7 +26,7 @@ function AccountGoneCard(): ReactNode {
   return (
     <DismissibleCard
       title={title}
-      dismissLabel={dismiss}
+      dismissLabel={accountStrings.dismissNotice}
       onDismiss={dismissCard}
       actions={
         <>
@@ -39,8 +40,23 @@ function AccountGoneCard(): ReactNode {
   );
 }
 
+function SessionRevokedCard(): ReactNode {
+  const runtime = useRuntime();
+  const { title, message, signIn } = sessionRevokedStrings;
+  return (
+    <DismissibleCard
+      title={title}
+      dismissLabel={accountStrings.dismissNotice}
+      onDismiss={() => void dismissSignOutNotice(runtime)}
+      actions={<Pill isFilled label={signIn} onPress={() => runSignInFlow(runtime)} />}
+    >
+      <Text>{message}</Text>
+    </DismissibleCard>
+  );
+}
+
 export function AccountNotice(): ReactNode {
   const session = useAccountSession();
-  const isAccountGone = session.phase === 'guest' && session.isAccountGone;
-  return isAccountGone ? <AccountGoneCard /> : <UnfinishedChangeNotice />;
+  if (session.phase !== 'guest' || !session.signOutReason) return <UnfinishedChangeNotice />;
+  return session.signOutReason === 'sessionRevoked' ? <SessionRevokedCard /> : <AccountGoneCard />;
 }

@@ -1,13 +1,8 @@
 import type { SignInStrategy } from '@dayfern/core/domain/accountSession';
-import { changeEmailCallable, verifyCodeCallable } from '@dayfern/core/ports/accountCallables';
+import { changeEmailCallable } from '@dayfern/core/ports/accountCallables';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Merge from 'lucide-react-native/icons/merge';
-import {
-  deleteAccount,
-  hasLocalContent,
-  signIn,
-  signOut,
-} from '../../store/account/accountActions';
+import { deleteAccount, signIn, signOut, verifyCode } from '../../store/account/accountActions';
 import { callServer } from '../../store/account/serverClient';
 import type { Runtime } from '../../store/runtime';
 import {
@@ -49,11 +44,10 @@ export async function runSignInFlow(runtime: Runtime): Promise<void> {
   const verification = await openEmailSheet({
     title: signInStrings.title,
     introduction: signInStrings.introduction,
-    async submitCode(request) {
-      const hasDeviceData = await hasLocalContent(runtime);
-      const { hasData } = await callServer(runtime, verifyCodeCallable, request);
-      return { email: request.email, needsChoice: hasData && hasDeviceData };
-    },
+    submitCode: async (request) => ({
+      email: request.email,
+      ...(await verifyCode(runtime, request)),
+    }),
   });
   if (!verification) return;
 

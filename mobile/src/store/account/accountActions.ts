@@ -5,7 +5,11 @@ import {
 } from '@dayfern/core/domain/accountSession';
 import { RESEND_DELAY_SECONDS } from '@dayfern/core/domain/emailCode';
 import type { Timestamp } from '@dayfern/core/domain/time';
-import { requestCodeCallable } from '@dayfern/core/ports/accountCallables';
+import {
+  requestCodeCallable,
+  verifyCodeCallable,
+  type CodeRequest,
+} from '@dayfern/core/ports/accountCallables';
 import type { Runtime } from '../runtime';
 import { getSyncEngine } from '../sync/syncEngine';
 import { getAccountSession } from './accountSession';
@@ -33,12 +37,25 @@ export async function requestCode(runtime: Runtime, email: string): Promise<Time
   return runtime.services.device.getNow() + delaySeconds * 1000;
 }
 
-export async function hasLocalContent({ records }: Runtime): Promise<boolean> {
+async function hasLocalContent({ records }: Runtime): Promise<boolean> {
   await records.loadHistory();
   const state = records.state.getState();
   return (
     state.historyTasks.size > 0 || CONTENT_COLLECTION_NAMES.some((name) => state[name].size > 0)
   );
+}
+
+/** Resolves with whether the user has to choose between Merge and Replace. */
+export async function verifyCode(
+  runtime: Runtime,
+  request: CodeRequest,
+): Promise<{ needsChoice: boolean }> {
+  const session = await getAccountSession(runtime).read();
+  const hasDeviceData = await hasLocalContent(runtime);
+  const { ownerUid, hasData } = await callServer(runtime, verifyCodeCallable, request);
+  // For a device that returns to its own account, Replace could only discard unsynced edits.
+  const isReturning = session.phase === 'guest' && session.previousUid === ownerUid;
+  return { needsChoice: hasData && hasDeviceData && !isReturning };
 }
 
 /** Follows a successful `verifyCode` for `email`. Resolves with whether the device is now bound. */
@@ -52,7 +69,7 @@ export async function signIn(
 }
 
 export function cancelSignIn(runtime: Runtime): Promise<boolean> {
-  return changeSession(runtime, { phase: 'signingOut', isAccountGone: false });
+  return changeSession(runtime, { phase: 'signingOut' });
 }
 
 /** Pushes what it can, and resolves with the number of records that signing out would lose. */
@@ -63,25 +80,27 @@ export async function pushBeforeSignOut(runtime: Runtime): Promise<number> {
 }
 
 export function signOut(runtime: Runtime): Promise<boolean> {
-  return changeSession(runtime, {
-    phase: 'erasing',
-    next: { phase: 'signingOut', isAccountGone: false },
-  });
+  return changeSession(runtime, { phase: 'erasing', next: { phase: 'signingOut' } });
 }
 
-/** Erases the device first, so that tasks added while the server part is pending are kept. */
+/**
+ * Erases the device first, so that tasks added while the server part is pending are kept.
+ * Resolves with whether the account is now deleted.
+ */
 export async function deleteAccount(runtime: Runtime): Promise<boolean> {
   const { phase } = await getAccountSession(runtime).read();
   const { serverTime } = await getServerStateCache(runtime).read();
   const hasServerAccount = phase !== 'guest' || serverTime !== null;
-  return changeSession(runtime, {
+  await changeSession(runtime, {
     phase: 'erasing',
-    next: hasServerAccount ? { phase: 'deleting' } : { phase: 'guest', isAccountGone: false },
+    next: hasServerAccount ? { phase: 'deleting' } : { phase: 'guest' },
   });
+  const session = await getAccountSession(runtime).read();
+  return session.phase === 'guest' && session.signOutReason === undefined;
 }
 
-export function dismissAccountGoneNotice(runtime: Runtime): Promise<void> {
+export function dismissSignOutNotice(runtime: Runtime): Promise<void> {
   return getAccountSession(runtime).update((session) =>
-    session.phase === 'guest' ? { ...session, isAccountGone: false } : session,
+    session.phase === 'guest' ? { ...session, signOutReason: undefined } : session,
   );
 }

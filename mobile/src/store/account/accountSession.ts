@@ -6,10 +6,7 @@ import { createPersistedValue } from '../storage/persistedValue';
 export const ACCOUNT_SESSION_KEY = 'accountSession';
 
 export const getAccountSession = definePerRuntime(({ database }) =>
-  createPersistedValue<AccountSession>(database, ACCOUNT_SESSION_KEY, {
-    phase: 'guest',
-    isAccountGone: false,
-  }),
+  createPersistedValue<AccountSession>(database, ACCOUNT_SESSION_KEY, { phase: 'guest' }),
 );
 
 export function useAccountSession(): AccountSession {

@@ -1,5 +1,9 @@
 import { GUEST_ACCOUNT_STATUS, type AccountStatus } from '@dayfern/core/domain/account';
-import { isLeavingAccount, type AccountSession } from '@dayfern/core/domain/accountSession';
+import {
+  forceSignOut,
+  isLeavingAccount,
+  type AccountSession,
+} from '@dayfern/core/domain/accountSession';
 import type { Timestamp } from '@dayfern/core/domain/time';
 import {
   CallError,
@@ -69,8 +73,8 @@ export async function callServer<Request, Reply>(
   } catch (error) {
     if (!(error instanceof CallError)) throw error;
     await cacheServerState(runtime, session, error.details);
-    if (error.code === 'accountDeleted')
-      await replaceAccountSession(runtime, session, { phase: 'signingOut', isAccountGone: true });
+    if (error.code === 'accountDeleted' || error.code === 'sessionRevoked')
+      await replaceAccountSession(runtime, session, forceSignOut(session, error.code));
     throw error;
   }
 }

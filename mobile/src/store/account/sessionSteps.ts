@@ -1,4 +1,8 @@
-import type { AccountSession, PendingSignIn } from '@dayfern/core/domain/accountSession';
+import {
+  forceSignOut,
+  type AccountSession,
+  type PendingSignIn,
+} from '@dayfern/core/domain/accountSession';
 import {
   completeSignInCallable,
   deleteAccountCallable,
@@ -38,7 +42,7 @@ async function continueSignIn(runtime: Runtime, signIn: PendingSignIn): Promise<
   if (uid === null || !(await isBoundTo(runtime, uid))) {
     return exchangeCredential(runtime, signIn).catch((error: unknown) => {
       if (!hasErrorCode(error, 'codeExpired')) throw error;
-      return { phase: 'signingOut', isAccountGone: true };
+      return forceSignOut(signIn, 'credentialLost');
     });
   }
 
@@ -50,13 +54,17 @@ async function continueSignIn(runtime: Runtime, signIn: PendingSignIn): Promise<
   return { phase: 'bound', uid };
 }
 
-async function deleteServerAccount(runtime: Runtime): Promise<void> {
+async function deleteServerAccount(runtime: Runtime): Promise<AccountSession> {
   const { session } = await runtime.services.loadServer();
-  if ((await session.getUser()) === null) return;
-  await invokeCallable(runtime, deleteAccountCallable, null).catch((error: unknown) => {
-    // An earlier attempt succeeded, and its reply was lost.
+  try {
+    if (await session.getUser()) await invokeCallable(runtime, deleteAccountCallable, null);
+  } catch (error) {
+    if (hasErrorCode(error, 'sessionRevoked'))
+      return { phase: 'signingOut', signOutReason: 'sessionRevoked' };
+    // `accountDeleted` means that an earlier attempt succeeded, and its reply was lost.
     if (!hasErrorCode(error, 'accountDeleted')) throw error;
-  });
+  }
+  return { phase: 'signingOut' };
 }
 
 async function discardCredential(runtime: Runtime): Promise<void> {
@@ -76,8 +84,7 @@ export async function runSessionStep(
     case 'signingIn':
       return continueSignIn(runtime, session);
     case 'bound':
-      if (!(await isBoundTo(runtime, session.uid)))
-        return { phase: 'signingOut', isAccountGone: true };
+      if (!(await isBoundTo(runtime, session.uid))) return forceSignOut(session, 'credentialLost');
       getSyncEngine(runtime).start(session.uid);
       return session;
     case 'erasing':
@@ -85,10 +92,9 @@ export async function runSessionStep(
       runtime.services.deleteTemporaryFiles();
       return session.next;
     case 'deleting':
-      await deleteServerAccount(runtime);
-      return { phase: 'signingOut', isAccountGone: false };
+      return deleteServerAccount(runtime);
     case 'signingOut':
       await discardCredential(runtime);
-      return { phase: 'guest', isAccountGone: session.isAccountGone };
+      return { ...session, phase: 'guest' };
   }
 }

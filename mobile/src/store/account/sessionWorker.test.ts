@@ -1,42 +1,23 @@
 import { getAccountStatusCallable } from '@dayfern/core/ports/accountCallables';
-import { CallError } from '@dayfern/core/ports/callable';
-import { createAccountDevice, TEST_EMAIL } from '@dayfern/test/support/accountDevice';
+import {
+  createAccountDevice,
+  createBoundDevice,
+  readOutcome,
+  rejectAsOffline,
+  TEST_EMAIL,
+} from '@dayfern/test/support/accountDevice';
 import { TEST_UID, waitUntilIdle } from '@dayfern/test/support/syncedDevice';
 import { createTestRuntime } from '@dayfern/test/support/testRuntime';
 import { describe, expect, test, vi } from 'vitest';
 import { addTasks } from '../tasks/taskActions';
 import { cancelSignIn, deleteAccount, pushBeforeSignOut, signIn, signOut } from './accountActions';
-import { getAccountSession } from './accountSession';
 import { callServer, getServerStateCache } from './serverClient';
 import { startSessionWorker } from './sessionWorker';
 
-const GUEST = { phase: 'guest', isAccountGone: false };
-const GUEST_WITH_NOTICE = { phase: 'guest', isAccountGone: true };
+const GUEST = { phase: 'guest', signOutReason: undefined };
 const BOUND = { phase: 'bound', uid: TEST_UID };
 
 vi.spyOn(console, 'warn').mockImplementation(() => undefined);
-
-function rejectAsOffline() {
-  return Promise.reject(new CallError('offline', 'No connection'));
-}
-
-async function createBoundDevice() {
-  const device = await createAccountDevice();
-  await signIn(device.runtime, TEST_EMAIL, 'merge');
-  await waitUntilIdle();
-  return device;
-}
-
-async function readOutcome(device) {
-  await waitUntilIdle();
-  return {
-    session: await getAccountSession(device.runtime).read(),
-    titles: device.listTitles(),
-    user: device.user,
-    accountTaskCount: device.syncServer.getAccount(TEST_UID).collections.tasks.size,
-    isAccountDeleted: device.syncServer.refusedUids.has(TEST_UID),
-  };
-}
 
 describe.each([
   {
@@ -129,16 +110,6 @@ test('Replace keeps the tasks of the device if the account no longer has data', 
   expect((await readOutcome(device)).titles).toContain('Local');
 });
 
-test('a sign-in whose verification has expired returns to a guest with a notice', async () => {
-  const device = await createAccountDevice();
-  device.isEmailVerified = false;
-  expect(await signIn(device.runtime, TEST_EMAIL, 'replace')).toBe(false);
-  expect(await readOutcome(device)).toMatchObject({
-    session: GUEST_WITH_NOTICE,
-    titles: ['Local'],
-  });
-});
-
 test.each([
   ['sign-out', signOut],
   ['deletion', deleteAccount],
@@ -166,20 +137,6 @@ test('a task added while a deletion is pending is kept', async () => {
   device.interceptNetwork = () => undefined;
   await device.restart();
   expect(await readOutcome(device)).toMatchObject({ titles: ['New'], isAccountDeleted: true });
-});
-
-test.each([
-  ['account was deleted elsewhere', (device) => device.syncServer.refusedUids.add(TEST_UID)],
-  ['credential is missing', (device) => (device.user = null)],
-])('a device whose %s keeps its tasks as a guest', async (_name, endAccess) => {
-  const device = await createBoundDevice();
-  endAccess(device);
-  await device.restart();
-  expect(await readOutcome(device)).toMatchObject({
-    session: GUEST_WITH_NOTICE,
-    titles: ['Local', 'Remote'],
-    user: null,
-  });
 });
 
 test('a response that arrives after sign-out is not cached', async () => {

@@ -42,12 +42,13 @@ export const getSessionWorker = definePerRuntime((runtime): SessionWorker => {
   return { state, advanceSession: () => runSerially(runAndRecordResult) };
 });
 
-/** Fetches what another device may have changed: the email, Plus, or that the account is deleted. */
+/** Fetches what another device may have changed: the email, Plus, or this device's access. */
 export async function refreshBoundAccount(runtime: Runtime): Promise<void> {
   try {
     await getSessionWorker(runtime).advanceSession();
     const { phase } = await getAccountSession(runtime).read();
-    if (phase === 'bound') await callServer(runtime, getAccountStatusCallable, null);
+    if (phase === 'bound' || phase === 'signingIn')
+      await callServer(runtime, getAccountStatusCallable, null);
   } catch (error) {
     console.warn('Failed to refresh the account status', error);
   }

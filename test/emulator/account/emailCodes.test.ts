@@ -4,9 +4,15 @@ import { hashIdentifier } from '@dayfern/functions/src/hashIdentifier';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
-import { createAccountServer } from '../support/accountServer';
-import { createUniqueEmail, createWrongCode, listMails, readLatestCode } from '../support/mailbox';
-import { ports } from '../support/testAddresses';
+import { createAccountServer } from '../../support/accountServer';
+import { getOutcome } from '../../support/getOutcome';
+import {
+  createUniqueEmail,
+  createWrongCode,
+  listMails,
+  readLatestCode,
+} from '../../support/mailbox';
+import { ports } from '../../support/testAddresses';
 
 let server, guest, email;
 
@@ -16,25 +22,17 @@ beforeEach(() => {
   email = createUniqueEmail();
 });
 
-/** Resolves with 'accepted' or the code of the refusal. */
-function getOutcome(response) {
-  return response.then(
-    () => 'accepted',
-    (error) => error.code,
-  );
-}
-
 function verifyCode(code, caller = guest) {
   return getOutcome(caller.callFunction('verifyCode', { email, code }));
 }
 
 test('a delivered code is accepted once', async () => {
   const code = await guest.requestCode(email);
-  expect([await verifyCode(code), await verifyCode(code)]).toEqual(['accepted', 'codeUsedUp']);
+  expect([await verifyCode(code), await verifyCode(code)]).toEqual(['granted', 'codeUsedUp']);
 });
 
 test.each([
-  [10 * MINUTE_MS - 1, 'accepted'],
+  [10 * MINUTE_MS - 1, 'granted'],
   [10 * MINUTE_MS, 'codeExpired'],
 ])('a code entered after %i ms is %s', async (elapsedMs, expected) => {
   const code = await guest.requestCode(email);
@@ -50,7 +48,7 @@ test('a code works only for the caller that requested it', async () => {
 test('the fifth attempt can still succeed', async () => {
   const code = await guest.requestCode(email);
   for (let attempt = 1; attempt <= 4; attempt += 1) await verifyCode(createWrongCode(code));
-  expect(await verifyCode(code)).toBe('accepted');
+  expect(await verifyCode(code)).toBe('granted');
 });
 
 test('20 wrong codes sent at once use only 5 attempts', async () => {
@@ -88,7 +86,7 @@ test('a resend replaces the previous code', async () => {
   const newCode = await guest.requestCode(email);
   expect([await verifyCode(previousCode), await verifyCode(newCode)]).toEqual([
     'wrongCode',
-    'accepted',
+    'granted',
   ]);
 });
 
@@ -147,5 +145,5 @@ test('with SMTP down the request fails, and can be repeated without delay', asyn
   server.smtpPort = failingServer.address().port;
   expect(await getOutcome(guest.requestCode(email))).toBe('mailFailed');
   server.smtpPort = ports.smtp;
-  expect(await verifyCode(await guest.requestCode(email))).toBe('accepted');
+  expect(await verifyCode(await guest.requestCode(email))).toBe('granted');
 });

@@ -6,8 +6,8 @@ import {
 } from '@dayfern/dev/testStore/subscription';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { createAccountServer } from '../support/accountServer';
-import { createUniqueEmail } from '../support/mailbox';
+import { createAccountServer } from '../../support/accountServer';
+import { createUniqueEmail } from '../../support/mailbox';
 
 const DAILY_CHECK = { transfersOwnership: false };
 
