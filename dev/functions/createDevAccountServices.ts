@@ -38,5 +38,6 @@ export function createDevAccountServices(): AccountServerServices {
         throw new CallError('notConfigured', 'The test store issues only App Store receipts');
       },
     },
+    listVoidedTokens: async () => [],
   };
 }

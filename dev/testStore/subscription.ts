@@ -12,6 +12,8 @@ export const TEST_PRODUCT = {
 export type Subscription = {
   originalTransactionId: string;
   status: 'active' | 'cancelled' | 'expired' | 'refunded';
+  /** The start of the current billing period. */
+  purchaseDate: Timestamp;
   expiresDate: Timestamp;
   revocationDate?: Timestamp;
 };
@@ -19,7 +21,12 @@ export type Subscription = {
 export type StoreAction = 'buy' | 'cancel' | 'expire' | 'refund';
 
 export function createSubscription(now: Timestamp): Subscription {
-  return { originalTransactionId: randomUUID(), status: 'active', expiresDate: now + PERIOD_MS };
+  return {
+    originalTransactionId: randomUUID(),
+    status: 'active',
+    purchaseDate: now,
+    expiresDate: now + PERIOD_MS,
+  };
 }
 
 export const STORE_ACTIONS: Record<
@@ -37,8 +44,8 @@ export const STORE_ACTIONS: Record<
 export function applyRenewals(subscription: Subscription, now: Timestamp): Subscription {
   const { status, expiresDate } = subscription;
   if (status !== 'active' || expiresDate > now) return subscription;
-  const renewalCount = Math.floor((now - expiresDate) / PERIOD_MS) + 1;
-  return { ...subscription, expiresDate: expiresDate + renewalCount * PERIOD_MS };
+  const purchaseDate = now - ((now - expiresDate) % PERIOD_MS);
+  return { ...subscription, purchaseDate, expiresDate: purchaseDate + PERIOD_MS };
 }
 
 /** The payload of an App Store signed transaction. */

@@ -12,6 +12,11 @@ import { ports } from './testAddresses';
 
 const identity = await createSigningIdentity();
 
+/** The App Store token of `subscription`, under the root that the server trusts. */
+export function signReceipt(subscription, signedAt) {
+  return signTransaction(identity, toTransaction(subscription, signedAt));
+}
+
 function createCaller(services, { uid = randomUUID(), sessionId = uid, ipAddress = randomUUID() }) {
   function callFunction(name, data = null) {
     const handler = accountHandlers.find(({ callable }) => callable.name === name);
@@ -43,8 +48,7 @@ function createCaller(services, { uid = randomUUID(), sessionId = uid, ipAddress
       subscription,
       { transfersOwnership = true, signedAt = services.getNow() } = {},
     ) {
-      const token = await signTransaction(identity, toTransaction(subscription, signedAt));
-      const receipt = { store: 'appStore', token };
+      const receipt = { store: 'appStore', token: await signReceipt(subscription, signedAt) };
       return (await callFunction('verifyReceipt', { receipt, transfersOwnership })).account;
     },
   };

@@ -6,9 +6,10 @@ import {
   getAccountStatusCallable,
   requestCodeCallable,
   verifyCodeCallable,
+  verifyReceiptCallable,
 } from '@dayfern/core/ports/accountCallables';
 import type { Firestore } from 'firebase-admin/firestore';
-import { verifyReceiptHandler } from '../billing/verifyReceiptHandler';
+import { applyReceipt } from '../billing/applyReceipt';
 import { defineHandler, type Handler } from '../callable/runHandler';
 import { deleteAccount } from './accountDeletion';
 import { getAccountReference, readAccountStatus } from './accountDocument';
@@ -83,6 +84,14 @@ const deleteAccountHandler = defineHandler(
   async (_request, { uid, services }: AccountCallContext) => {
     await deleteAccount(services, uid);
     return { reply: null };
+  },
+);
+
+const verifyReceiptHandler = defineHandler(
+  verifyReceiptCallable,
+  async ({ receipt, transfersOwnership }, { uid, services }: AccountCallContext) => {
+    await applyReceipt(services, receipt, { uid, transfersOwnership });
+    return { reply: null, account: await readAccountStatus(services.firestore, uid) };
   },
 );
 

@@ -37,6 +37,7 @@ test('a valid receipt yields its original transaction id and expiry', async () =
   expect(await verifyToken(await signTransaction(trusted, transaction))).toEqual({
     storeId: transaction.originalTransactionId,
     expiresAt: transaction.expiresDate,
+    effectiveAt: transaction.purchaseDate,
     attestedAt: NOW,
   });
 });

@@ -32,6 +32,7 @@ const transactionSchema = v.object({
   productId: v.string(),
   environment: v.picklist(['Production', 'Sandbox']),
   signedDate: v.number(),
+  purchaseDate: v.number(),
   expiresDate: v.number(),
   revocationDate: v.optional(v.number()),
 });
@@ -100,6 +101,7 @@ export async function verifyAppStoreReceipt(
   return {
     storeId: transaction.originalTransactionId,
     expiresAt: Math.min(expiresDate, revocationDate ?? expiresDate),
+    effectiveAt: transaction.purchaseDate,
     attestedAt: transaction.signedDate,
   };
 }

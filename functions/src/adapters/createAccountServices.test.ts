@@ -18,7 +18,7 @@ const APPLE_ROOT =
 
 const NOW = Date.UTC(2027, 0, 7);
 const MAIL = { to: 'jo@example.com', subject: 'Subject', text: 'Text' };
-const { mailer, receiptVerifiers } = createAccountServices();
+const { mailer, receiptVerifiers, listVoidedTokens } = createAccountServices();
 const identity = await createSigningIdentity();
 const smtpServer = await startSmtpServer(0);
 
@@ -54,4 +54,9 @@ test('the release sends no mail to a server without TLS', async () => {
 test('a missing setting is named when it is needed', async () => {
   vi.stubEnv('MAIL_FROM', '');
   await expect(mailer.sendMail(MAIL)).rejects.toThrow('Setting MAIL_FROM is missing');
+});
+
+test('without a Google Play package name, no token is voided', async () => {
+  vi.stubEnv('GOOGLE_PLAY_PACKAGE_NAME', '');
+  expect(await listVoidedTokens(NOW)).toEqual([]);
 });

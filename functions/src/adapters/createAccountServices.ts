@@ -5,7 +5,11 @@ import type { ProductSettings } from '../billing/verifiedPurchase';
 import { readCountSetting } from '../readCountSetting';
 import { verifyAppStoreReceipt } from './appStoreReceipts';
 import { createServerServices } from './firebaseAdmin';
-import { verifyGooglePlayReceipt } from './googlePlayReceipts';
+import {
+  listVoidedGooglePlayTokens,
+  verifyGooglePlayReceipt,
+  type GooglePlaySettings,
+} from './googlePlayReceipts';
 import { createSmtpMailer } from './smtpMailer';
 
 const DEFAULT_DAILY_CODE_LIMIT_PER_IP = 50;
@@ -18,6 +22,15 @@ function readProductSettings(): Omit<ProductSettings, 'applicationId'> {
   return {
     productId: requireSetting('PLUS_PRODUCT_ID', process.env.PLUS_PRODUCT_ID),
     acceptsSandbox: process.env.ACCEPT_SANDBOX_PURCHASES === 'true',
+  };
+}
+
+function readGooglePlaySettings(googleAuth: GoogleAuth): GooglePlaySettings {
+  return {
+    ...readProductSettings(),
+    applicationId: requireSetting('GOOGLE_PLAY_PACKAGE_NAME', process.env.GOOGLE_PLAY_PACKAGE_NAME),
+    apiUrl: GOOGLE_PLAY_API_URL,
+    getAuthorizationHeaders: () => googleAuth.getRequestHeaders(),
   };
 }
 
@@ -43,15 +56,11 @@ export function createAccountServices(): AccountServerServices {
           rootFingerprint: APPLE_ROOT_CA_G3_FINGERPRINT,
         }),
       googlePlay: async (token, now) =>
-        verifyGooglePlayReceipt(token, now, {
-          ...readProductSettings(),
-          applicationId: requireSetting(
-            'GOOGLE_PLAY_PACKAGE_NAME',
-            process.env.GOOGLE_PLAY_PACKAGE_NAME,
-          ),
-          apiUrl: GOOGLE_PLAY_API_URL,
-          getAuthorizationHeaders: () => googleAuth.getRequestHeaders(),
-        }),
+        verifyGooglePlayReceipt(token, now, readGooglePlaySettings(googleAuth)),
     },
+    listVoidedTokens: async (startTime) =>
+      process.env.GOOGLE_PLAY_PACKAGE_NAME
+        ? listVoidedGooglePlayTokens(startTime, readGooglePlaySettings(googleAuth))
+        : [],
   };
 }

@@ -2,7 +2,7 @@ import { DAY_MS } from '@dayfern/core/domain/time';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect, onTestFinished, test } from 'vitest';
-import { verifyGooglePlayReceipt } from './googlePlayReceipts';
+import { listVoidedGooglePlayTokens, verifyGooglePlayReceipt } from './googlePlayReceipts';
 
 const NOW = Date.UTC(2027, 0, 7);
 const EXPIRY = NOW + 30 * DAY_MS;
@@ -22,15 +22,15 @@ async function startPlayServer(fields = {}, status = 200) {
   await once(server, 'listening');
   onTestFinished(() => void server.close());
 
-  const verifyToken = (token = 'token') =>
-    verifyGooglePlayReceipt(token, NOW, {
-      apiUrl: `http://127.0.0.1:${server.address().port}`,
-      getAuthorizationHeaders: async () => new Headers({ authorization: 'Bearer access' }),
-      applicationId: 'app.dayfern',
-      productId: 'plus',
-      acceptsSandbox: false,
-    });
-  return { server, requests, verifyToken };
+  const settings = {
+    apiUrl: `http://127.0.0.1:${server.address().port}`,
+    getAuthorizationHeaders: async () => new Headers({ authorization: 'Bearer access' }),
+    applicationId: 'app.dayfern',
+    productId: 'plus',
+    acceptsSandbox: false,
+  };
+  const verifyToken = (token = 'token') => verifyGooglePlayReceipt(token, NOW, settings);
+  return { server, settings, requests, verifyToken };
 }
 
 test('the request names the package and the escaped token, with authorization', async () => {
@@ -51,7 +51,12 @@ test.each(['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'])(
     const { verifyToken } = await startPlayServer({
       subscriptionState: `SUBSCRIPTION_STATE_${state}`,
     });
-    expect(await verifyToken()).toEqual({ storeId: 'token', expiresAt: EXPIRY, attestedAt: NOW });
+    expect(await verifyToken()).toEqual({
+      storeId: 'token',
+      expiresAt: EXPIRY,
+      effectiveAt: NOW,
+      attestedAt: NOW,
+    });
   },
 );
 
@@ -103,4 +108,28 @@ test('a dropped connection rejects with storeUnavailable', async () => {
   const { server, verifyToken } = await startPlayServer();
   server.prependListener('request', (request) => request.socket.destroy());
   await expect(verifyToken()).rejects.toMatchObject({ code: 'storeUnavailable' });
+});
+
+test('voided tokens are read from every page', async () => {
+  const page = {
+    voidedPurchases: [{ purchaseToken: 'first' }],
+    tokenPagination: { nextPageToken: 'next' },
+  };
+  const { server, settings, requests } = await startPlayServer(page);
+  server.once('request', () =>
+    Object.assign(page, {
+      voidedPurchases: [{ purchaseToken: 'second' }],
+      tokenPagination: undefined,
+    }),
+  );
+
+  expect(await listVoidedGooglePlayTokens(NOW, settings)).toEqual(['first', 'second']);
+  expect(requests[1].url).toBe(
+    `${PURCHASES_PATH}/voidedpurchases?type=1&startTime=${NOW}&token=next`,
+  );
+});
+
+test('a page without voidedPurchases has no tokens', async () => {
+  const { settings } = await startPlayServer();
+  expect(await listVoidedGooglePlayTokens(NOW, settings)).toEqual([]);
 });

@@ -8,7 +8,7 @@ import {
   type VerifiedPurchase,
 } from '../billing/verifiedPurchase';
 
-type GooglePlaySettings = ProductSettings & {
+export type GooglePlaySettings = ProductSettings & {
   /** The origin of the Google Play Developer API. */
   apiUrl: string;
   getAuthorizationHeaders(): Promise<Headers>;
@@ -16,6 +16,7 @@ type GooglePlaySettings = ProductSettings & {
 
 const REQUEST_TIMEOUT_MS = 8000;
 const INVALID_TOKEN_STATUSES = [400, 404, 410];
+const VOIDED_TYPE_WITH_SUBSCRIPTIONS = '1';
 const ENTITLED_STATES = [
   'SUBSCRIPTION_STATE_ACTIVE',
   'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
@@ -28,6 +29,11 @@ const subscriptionSchema = v.object({
   linkedPurchaseToken: v.optional(v.string()),
   testPurchase: v.optional(v.object({})),
   lineItems: v.array(v.object({ productId: v.string(), expiryTime: v.optional(v.string()) })),
+});
+
+const voidedPageSchema = v.object({
+  voidedPurchases: v.optional(v.array(v.object({ purchaseToken: v.string() })), []),
+  tokenPagination: v.optional(v.object({ nextPageToken: v.optional(v.string()) })),
 });
 
 async function requestPurchasesApi(
@@ -85,8 +91,28 @@ export async function verifyGooglePlayReceipt(
   return {
     storeId: token,
     expiresAt: isEntitled ? expiryTime : Math.min(expiryTime, now),
+    effectiveAt: now,
     attestedAt: now,
     // A replacement that is still unpaid leaves the earlier purchase in force.
     replacedStoreId: isEntitled ? subscription.linkedPurchaseToken : undefined,
   };
+}
+
+export async function listVoidedGooglePlayTokens(
+  startTime: Timestamp,
+  settings: GooglePlaySettings,
+  pageToken?: string,
+): Promise<string[]> {
+  const query = new URLSearchParams({
+    type: VOIDED_TYPE_WITH_SUBSCRIPTIONS,
+    startTime: String(startTime),
+  });
+  if (pageToken) query.set('token', pageToken);
+  const response = await requestPurchasesApi(settings, 'GET', `voidedpurchases?${query}`);
+  const page = v.parse(voidedPageSchema, await response.json());
+
+  const tokens = page.voidedPurchases.map((purchase) => purchase.purchaseToken);
+  const nextPageToken = page.tokenPagination?.nextPageToken;
+  if (!nextPageToken) return tokens;
+  return [...tokens, ...(await listVoidedGooglePlayTokens(startTime, settings, nextPageToken))];
 }

@@ -7,14 +7,15 @@ import type {
 } from 'firebase-admin/firestore';
 import { getAccountReference } from '../account/accountDocument';
 import type { ServerServices } from '../serverServices';
+import type { PurchaseStatement } from './verifiedPurchase';
 
-type PurchaseState = { expiresAt: Timestamp; attestedAt: Timestamp };
-type PurchaseDocument = PurchaseState & { ownerUid: string | null };
+type PurchaseDocument = PurchaseStatement & { ownerUid: string | null };
 
 /** Purchase id to expiry, for each purchase that an account owns. */
 type PurchaseExpiries = Record<string, Timestamp>;
 
-type PurchaseClaim = { uid: string; transfersOwnership: boolean };
+/** Without `transfersOwnership`, `uid` gets only a purchase that has no owner. */
+export type PurchaseClaim = { uid: string; transfersOwnership: boolean };
 
 function getPurchaseReference(firestore: Firestore, purchaseId: string): DocumentReference {
   return firestore.collection('purchases').doc(purchaseId);
@@ -39,33 +40,57 @@ function writePurchaseExpiries(
   });
 }
 
+/**
+ * A receipt stays authentic after its refund, so the later statement wins. The refund of an earlier
+ * billing period is signed later too, and must not end the current one.
+ */
+function selectCurrentStatement(
+  stored: PurchaseStatement,
+  presented: PurchaseStatement,
+): PurchaseStatement {
+  if (stored.effectiveAt !== presented.effectiveAt)
+    return stored.effectiveAt > presented.effectiveAt ? stored : presented;
+  return stored.attestedAt > presented.attestedAt ? stored : presented;
+}
+
+function selectOwnerUid(previousOwnerUid: string | null, claim?: PurchaseClaim): string | null {
+  return claim && (claim.transfersOwnership || previousOwnerUid === null)
+    ? claim.uid
+    : previousOwnerUid;
+}
+
 /** Stores the state of a purchase, and updates Plus for its owner and its previous owner. */
 export async function recordPurchase(
   { firestore, getNow }: ServerServices,
   purchaseId: string,
-  presented: PurchaseState,
-  { uid, transfersOwnership }: PurchaseClaim,
+  presented: PurchaseStatement,
+  claim?: PurchaseClaim,
 ): Promise<void> {
   const reference = getPurchaseReference(firestore, purchaseId);
 
   await firestore.runTransaction(async (transaction) => {
     const stored = (await transaction.get(reference)).data() as PurchaseDocument | undefined;
-    // A receipt that was signed before a refund stays authentic, so the later statement wins.
-    const { expiresAt, attestedAt } =
-      stored && stored.attestedAt > presented.attestedAt ? stored : presented;
-    const previousOwnerUid = stored?.ownerUid ?? uid;
-    const ownerUid = transfersOwnership ? uid : previousOwnerUid;
+    const { expiresAt, effectiveAt, attestedAt } = stored
+      ? selectCurrentStatement(stored, presented)
+      : presented;
+    const previousOwnerUid = stored?.ownerUid ?? null;
+    const ownerUid = selectOwnerUid(previousOwnerUid, claim);
 
-    const affectedUids = [...new Set([ownerUid, previousOwnerUid])];
-    const accounts = await transaction.getAll(
-      ...affectedUids.map((affectedUid) => getAccountReference(firestore, affectedUid)),
+    const affectedUids = [...new Set([ownerUid, previousOwnerUid])].filter((uid) => uid !== null);
+    const accounts = await Promise.all(
+      affectedUids.map((uid) => transaction.get(getAccountReference(firestore, uid))),
     );
     for (const account of accounts) {
       const { [purchaseId]: _previousExpiry, ...expiries } = getPurchaseExpiries(account);
       if (account.id === ownerUid) expiries[purchaseId] = expiresAt;
       writePurchaseExpiries(transaction, account, expiries, getNow());
     }
-    transaction.set(reference, { ownerUid, expiresAt, attestedAt } satisfies PurchaseDocument);
+    transaction.set(reference, {
+      ownerUid,
+      expiresAt,
+      effectiveAt,
+      attestedAt,
+    } satisfies PurchaseDocument);
   });
 }
 

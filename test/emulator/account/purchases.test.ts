@@ -101,6 +101,7 @@ test('a Google Play token gives no Plus once another has replaced it', async () 
   server.services.receiptVerifiers.googlePlay = async (storeId, now) => ({
     storeId,
     expiresAt: now + DAY_MS,
+    effectiveAt: now,
     attestedAt: now,
     replacedStoreId: storeId === newToken ? oldToken : undefined,
   });
