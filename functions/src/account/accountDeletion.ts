@@ -6,7 +6,7 @@ import {
   getDeletionMarkers,
   toAccountStatus,
 } from './accountDocument';
-import { getCodeReference } from './emailCodes';
+import { getCodeReference } from './codeDocument';
 import { getEmailOwnerReference } from './emailOwnership';
 
 /** After this one transaction, the rules and the callables refuse every token of `uid`. */

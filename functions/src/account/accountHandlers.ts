@@ -15,8 +15,9 @@ import { deleteAccount } from './accountDeletion';
 import { getAccountReference, readAccountStatus } from './accountDocument';
 import { buildEmailChangedMail } from './accountMails';
 import type { AccountCallContext, AccountServerServices } from './accountServerServices';
-import { assertEmailVerified, consumeCode, sendCode } from './emailCodes';
 import { bindEmail, getEmailOwnerReference, replaceEmail } from './emailOwnership';
+import { sendCode } from './sendCode';
+import { assertEmailVerified, consumeCode } from './verifyCode';
 
 async function hasContent(firestore: Firestore, uid: string): Promise<boolean> {
   const account = getAccountReference(firestore, uid);

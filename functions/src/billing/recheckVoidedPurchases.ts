@@ -12,8 +12,7 @@ export async function recheckVoidedPurchases(services: AccountServerServices): P
   for (const token of new Set(tokens)) {
     await applyReceipt(services, { store: 'googlePlay', token }).catch((error: unknown) => {
       // The token is for another product, or expired too long ago to be looked up.
-      const isInvalidReceipt = error instanceof CallError && error.code === 'invalidReceipt';
-      if (!isInvalidReceipt) throw error;
+      if (!(error instanceof CallError && error.code === 'invalidReceipt')) throw error;
     });
   }
 }

@@ -19,3 +19,8 @@ export function getCallerAddress(
   const isMappedIpv4 = address.includes('.');
   return isIPv6(address) && !isMappedIpv4 ? toIpv6Network(address) : address;
 }
+
+/** The IPv4 /24 or IPv6 /48 around a result of `getCallerAddress`. One site can hold all of it. */
+export function toNetworkPrefix(callerAddress: string): string {
+  return callerAddress.replace(/\.\d+$|:\w+::\/64$/, '');
+}

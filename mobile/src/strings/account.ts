@@ -112,7 +112,8 @@ const ERROR_MESSAGES: Record<string, string> = {
   offline: NO_CONNECTION,
   timeout: NO_CONNECTION,
   notConfigured: 'Accounts are not available in this version of Dayfern.',
-  rateLimited: 'That is a lot of codes in a short time. Please try again later.',
+  rateLimited:
+    'That is a lot of codes in a short time. Switch between Wi-Fi and mobile data, or try again later.',
   mailFailed: 'The email could not be sent. Check the address, or try again in a moment.',
   codeExpired: 'That code has expired. Ask for a new one.',
   codeUsedUp: 'That code is used up. Ask for a new one.',

@@ -1,6 +1,6 @@
 import { COLLECTION_NAMES } from '@dayfern/core/domain/collections';
 import { purgeClosedAccounts } from '@dayfern/functions/src/account/accountDeletion';
-import { getCodeReference } from '@dayfern/functions/src/account/emailCodes';
+import { getCodeReference } from '@dayfern/functions/src/account/codeDocument';
 import { getEmailOwnerReference } from '@dayfern/functions/src/account/emailOwnership';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { createAccountServer } from '../../support/accountServer';
