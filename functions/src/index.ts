@@ -1,4 +1,4 @@
-import { purgeClosedAccounts } from './account/accountDeletion';
+import { deleteReplacedGuests, purgeClosedAccounts } from './account/accountDeletion';
 import { accountHandlers } from './account/accountHandlers';
 import { createAccountServices } from './adapters/createAccountServices';
 import { createCompanionServices } from './adapters/createCompanionServices';
@@ -16,6 +16,8 @@ export const appStoreNotifications = createAppStoreNotificationFunction(createAc
 export const checkGooglePlayRefunds = scheduleHourly(() =>
   recheckVoidedPurchases(createAccountServices()),
 );
-export const purgeDeletedAccounts = scheduleHourly(() =>
-  purgeClosedAccounts(createServerServices()),
-);
+export const purgeDeletedAccounts = scheduleHourly(async () => {
+  const services = createServerServices();
+  await purgeClosedAccounts(services);
+  await deleteReplacedGuests(services);
+});

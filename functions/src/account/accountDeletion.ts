@@ -2,6 +2,7 @@ import { setPurchaseOwners } from '../billing/purchaseOwnership';
 import type { ServerServices } from '../serverServices';
 import {
   getAccountReference,
+  getAccounts,
   getDeletionMarkerReference,
   getDeletionMarkers,
   toAccountStatus,
@@ -44,4 +45,12 @@ export async function deleteAccount(services: ServerServices, uid: string): Prom
 export async function purgeClosedAccounts(services: ServerServices): Promise<void> {
   const markers = await getDeletionMarkers(services.firestore).where('isPurged', '==', false).get();
   for (const marker of markers.docs) await purgeAccount(services, marker.id);
+}
+
+/** Deletes the guests that have signed in to another account. */
+export async function deleteReplacedGuests(services: ServerServices): Promise<void> {
+  const guests = await getAccounts(services.firestore)
+    .where('deleteAt', '<=', services.getNow())
+    .get();
+  for (const guest of guests.docs) await deleteAccount(services, guest.id);
 }

@@ -3,9 +3,13 @@ import { CallError } from '@dayfern/core/ports/callable';
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { assertSessionActive, type Caller } from './caller';
 
+export function getAccounts(firestore: Firestore): CollectionReference {
+  return firestore.collection('users');
+}
+
 /** `users/{uid}`. Only the server writes it. Update it, never set it: it must not outlive deletion. */
 export function getAccountReference(firestore: Firestore, uid: string): DocumentReference {
-  return firestore.collection('users').doc(uid);
+  return getAccounts(firestore).doc(uid);
 }
 
 export function getDeletionMarkers(firestore: Firestore): CollectionReference {

@@ -11,6 +11,7 @@ import { hashIdentifier } from '../hashIdentifier';
 import type { ServerServices } from '../serverServices';
 import { getAccountReference, toAccountStatus } from './accountDocument';
 import { assertSessionActive, type Caller } from './caller';
+import { VERIFICATION_LIFETIME_MS } from './codeDocument';
 
 /** Holds the `uid` that owns `email`. One document per address makes ownership unique. */
 export function getEmailOwnerReference(firestore: Firestore, email: string): DocumentReference {
@@ -44,12 +45,18 @@ export function bindEmail(
 
     if (ownerUid === undefined) {
       transaction.create(getEmailOwnerReference(firestore, email), { uid: guestUid });
-      transaction.update(guest.ref, { email, sessionIds: [sessionId] });
+      transaction.update(guest.ref, {
+        email,
+        sessionIds: [sessionId],
+        deleteAt: FieldValue.delete(),
+      });
       return guestUid;
     }
     const owner = await transaction.get(getAccountReference(firestore, ownerUid));
     transferPurchases(transaction, guest, owner, getNow());
     transaction.update(owner.ref, { sessionIds: FieldValue.arrayUnion(sessionId) });
+    // Until its verification expires, an interrupted sign-in needs the guest to repeat this call.
+    transaction.update(guest.ref, { deleteAt: getNow() + VERIFICATION_LIFETIME_MS });
     return ownerUid;
   });
 }
