@@ -21,7 +21,11 @@ export function defineCallable<Request, Reply>(
 }
 
 /** Sent with every reply and refusal, so the app needs no request to keep its copy current. */
-export type ServerState = { account: AccountStatus; serverTime: Timestamp };
+export type ServerState = {
+  account: AccountStatus;
+  /** When `account` was read, which can be long before the reply. */
+  serverTime: Timestamp;
+};
 
 export type CallableResponse<Reply> = ServerState & { reply: Reply };
 

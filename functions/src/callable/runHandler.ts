@@ -20,10 +20,7 @@ export type CallContext<Services> = SignedInCall<Services> & { account: AccountS
 export interface Handler<Services, Request = unknown, Reply = unknown> {
   callable: Callable<Request, Reply>;
   /** Must refuse a deleted account and a revoked session, as `defineHandler` does. */
-  handleRequest(
-    request: Request,
-    call: SignedInCall<Services>,
-  ): Promise<{ reply: Reply; account: AccountStatus }>;
+  handleRequest(request: Request, call: SignedInCall<Services>): Promise<CallableResponse<Reply>>;
 }
 
 /** Reads the account first. `createReply` returns `account` only if it changed the document. */
@@ -37,12 +34,13 @@ export function defineHandler<Services extends ServerServices, Request, Reply>(
   return {
     callable,
     async handleRequest(request, call) {
-      const account = await readOrCreateAccount(call.services.firestore, call);
+      const { firestore, getNow } = call.services;
+      const state = { account: await readOrCreateAccount(firestore, call), serverTime: getNow() };
       try {
-        const result = await createReply(request, { ...call, account });
-        return { reply: result.reply, account: result.account ?? account };
+        const { reply, account } = await createReply(request, { ...call, account: state.account });
+        return account ? { reply, account, serverTime: getNow() } : { reply, ...state };
       } catch (error) {
-        throw addErrorDetails(error, { account });
+        throw addErrorDetails(error, state);
       }
     },
   };
@@ -57,10 +55,5 @@ export async function runHandler<Services extends ServerServices, Request, Reply
   if (!caller) throw new CallError('unauthenticated', 'Request has no valid ID token');
 
   const request = parseRequest(handler.callable, data, byteCount);
-  try {
-    const result = await handler.handleRequest(request, { ...caller, ipAddress, services });
-    return { ...result, serverTime: services.getNow() };
-  } catch (error) {
-    throw addErrorDetails(error, { serverTime: services.getNow() });
-  }
+  return handler.handleRequest(request, { ...caller, ipAddress, services });
 }

@@ -12,10 +12,10 @@ import {
 
 const refundAbandonedRequestsHandler = defineHandler(
   refundAbandonedRequestsCallable,
-  async ({ requestIds }, call: CallContext<CompanionServices>) => ({
-    reply: null,
-    account: await refundAbandonedUses(call.services, call, requestIds),
-  }),
+  async ({ requestIds }, call: CallContext<CompanionServices>) => {
+    const { account } = await refundAbandonedUses(call.services, call, requestIds);
+    return { reply: null, account };
+  },
 );
 
 export const companionHandlers: Handler<CompanionServices>[] = [

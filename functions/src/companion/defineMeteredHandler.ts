@@ -26,7 +26,7 @@ export function defineMeteredHandler<Request extends { context: CompanionContext
       const { ipAddress, services } = call;
       const { context, ...input } = request;
       const { requestId, timeZone, localDateTime, locale, tone } = context;
-      const account = await reserveUse(services, call, {
+      const { account, serverTime } = await reserveUse(services, call, {
         charge: { requestId, feature: getFeature(request) },
         timeZone,
         rateLimits: toRateLimits(services.ceilings, ipAddress),
@@ -38,9 +38,9 @@ export function defineMeteredHandler<Request extends { context: CompanionContext
         const reply = await runWithTimeout(services.jobTimeoutMs, (signal) =>
           runJob(input, { localDateTime, locale, tone, memory, signal }, { ...call, account }),
         );
-        return { reply, account };
+        return { reply, account, serverTime };
       } catch (error) {
-        throw addErrorDetails(error, { account: await refundUse(services, call, requestId) });
+        throw addErrorDetails(error, await refundUse(services, call, requestId));
       }
     },
   };

@@ -1,4 +1,4 @@
-import type { AccountStatus } from '@dayfern/core/domain/account';
+import type { ServerState } from '@dayfern/core/ports/callable';
 import type { Transaction } from 'firebase-admin/firestore';
 import {
   getAccountReference,
@@ -28,11 +28,11 @@ function updateUsage(
   caller: Caller,
   computeUsage: (usage: Usage) => Usage,
   rateLimits: readonly RateLimit[] = [],
-): Promise<AccountStatus> {
+): Promise<ServerState> {
   const reference = getAccountReference(firestore, caller.uid);
 
   /** Resolves to null if the account document does not exist. */
-  async function applyUpdate(transaction: Transaction): Promise<AccountStatus | null> {
+  async function applyUpdate(transaction: Transaction): Promise<ServerState | null> {
     const { data: accountData, incrementCounters } = await readWithRateLimits(
       firestore,
       transaction,
@@ -46,19 +46,20 @@ function updateUsage(
       account: toAccountStatus(accountData),
       ledger: accountData.usageLedger ?? EMPTY_LEDGER,
     };
+    const serverTime = getNow();
     try {
       const { account, ledger } = computeUsage(storedUsage);
-      incrementCounters(getNow());
+      incrementCounters(serverTime);
       transaction.update(reference, { aiUsage: account.aiUsage, usageLedger: ledger });
-      return account;
+      return { account, serverTime };
     } catch (error) {
-      throw addErrorDetails(error, { account: storedUsage.account });
+      throw addErrorDetails(error, { account: storedUsage.account, serverTime });
     }
   }
 
-  async function runUpdate(): Promise<AccountStatus> {
-    const account = await firestore.runTransaction(applyUpdate);
-    if (account) return account;
+  async function runUpdate(): Promise<ServerState> {
+    const state = await firestore.runTransaction(applyUpdate);
+    if (state) return state;
     // Creates the document of a new guest, and refuses a deleted account.
     await readOrCreateAccount(firestore, caller);
     return runUpdate();
@@ -71,7 +72,7 @@ export function reserveUse(
   services: ServerServices,
   caller: Caller,
   reservation: { charge: Charge; timeZone: string; rateLimits: readonly RateLimit[] },
-): Promise<AccountStatus> {
+): Promise<ServerState> {
   const { charge, timeZone, rateLimits } = reservation;
   return updateUsage(
     services,
@@ -86,7 +87,7 @@ export function refundUse(
   services: ServerServices,
   caller: Caller,
   requestId: string,
-): Promise<AccountStatus> {
+): Promise<ServerState> {
   return updateUsage(services, caller, (usage) => removeCharge(usage, requestId));
 }
 
@@ -94,6 +95,6 @@ export function refundAbandonedUses(
   services: ServerServices,
   caller: Caller,
   requestIds: readonly string[],
-): Promise<AccountStatus> {
+): Promise<ServerState> {
   return updateUsage(services, caller, (usage) => requestIds.reduce(removeAbandonedCharge, usage));
 }

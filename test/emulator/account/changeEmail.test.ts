@@ -73,7 +73,7 @@ test('a revoked session is not told the new address', async () => {
   const otherDevice = await server.signInDevice(email);
   await changeEmail();
   const { details } = await otherDevice.readStatus().catch((error) => error);
-  expect(details).toEqual({ serverTime: server.now });
+  expect(details).toEqual({});
 });
 
 test('a revoked session gets no token from the verification of the new address', async () => {

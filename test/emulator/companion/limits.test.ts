@@ -29,6 +29,17 @@ test('a refusal carries the current counts and the server time', async () => {
   });
 });
 
+test('a slow reply carries the time at which its account status was read', async () => {
+  let now = SERVER_NOW;
+  async function splitTask() {
+    now += 10_000;
+    return ['Find the number'];
+  }
+  const services = createTestServices({ getNow: () => now, assistant: { splitTask } });
+  const user = await createCompanionUser({ services });
+  expect((await user.callFunction('splitTask')).serverTime).toBe(SERVER_NOW);
+});
+
 test('the token of a deleted account is refused', async () => {
   const user = await createCompanionUser();
   await getDeletionMarkerReference(user.accountReference.firestore, user.uid).create({});

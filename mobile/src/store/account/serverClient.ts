@@ -33,7 +33,7 @@ export function useAccountStatus(): AccountStatus {
   return useStore(getServerStateCache(useRuntime()).state, (state) => state.value.account);
 }
 
-/** Ignores a response that arrives after `requestSession` has ended. */
+/** Ignores a response that arrives after `requestSession` has ended, or after a newer one. */
 async function cacheServerState(
   runtime: Runtime,
   requestSession: AccountSession,
@@ -41,7 +41,9 @@ async function cacheServerState(
 ): Promise<void> {
   if (account === undefined || serverTime === undefined) return;
   if ((await getAccountSession(runtime).read()) !== requestSession) return;
-  await getServerStateCache(runtime).update(() => ({ account, serverTime }));
+  await getServerStateCache(runtime).update((cached) =>
+    serverTime < (cached.serverTime ?? 0) ? cached : { account, serverTime },
+  );
 }
 
 /** Sends the request with the stored credential, whatever the state of the account session. */
