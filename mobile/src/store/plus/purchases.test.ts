@@ -81,6 +81,15 @@ test('a cancelled payment leaves nothing to present', async () => {
   expect(await restartAfter(0)).toEqual([]);
 });
 
+test('a cancelled second payment leaves the first one to be claimed', async () => {
+  const { runtime, billing, callFunction, restartAfter } = await createCustomer();
+  callFunction.mockRejectedValueOnce(new CallError('offline', 'No connection'));
+  await buyPlus(runtime, billing);
+  billing.buy.mockResolvedValue('cancelled');
+  await buyPlus(runtime, billing);
+  expect(await restartAfter(0)).toEqual([{ receipt: RECEIPT, transfersOwnership: true }]);
+});
+
 test('an invalid receipt is not presented again', async () => {
   const { runtime, billing, callFunction, restartAfter } = await createCustomer();
   callFunction.mockRejectedValueOnce(new CallError('invalidReceipt', 'Refused'));

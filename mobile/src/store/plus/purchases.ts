@@ -51,12 +51,15 @@ async function presentReceipt(
 }
 
 export async function buyPlus(runtime: Runtime, billing: Billing): Promise<PurchaseOutcome> {
+  const previousCheck = await getReceiptCheck(runtime).read();
   // Stored before the payment, so that its receipt is presented even if the app is killed.
   await updateReceiptCheck(runtime, { hasUnconfirmedPurchase: true });
   await runtime.database.flush();
 
   const paymentResult = await billing.buy();
-  await updateReceiptCheck(runtime, { hasUnconfirmedPurchase: paymentResult !== 'cancelled' });
+  await updateReceiptCheck(runtime, {
+    hasUnconfirmedPurchase: paymentResult !== 'cancelled' || previousCheck.hasUnconfirmedPurchase,
+  });
   if (paymentResult !== 'purchased') return paymentResult;
 
   try {
