@@ -1,5 +1,7 @@
 import { COLLECTION_NAMES } from '@dayfern/core/domain/collections';
+import { repeatSchema } from '@dayfern/core/domain/fieldSchemas';
 import { MAX_MEMORY_TEXT_LENGTH, MEMORY_SOURCES } from '@dayfern/core/domain/memoryItem';
+import { RECORD_SCHEMAS } from '@dayfern/core/domain/recordSchemas';
 import { MAX_REPEAT_INTERVAL, REPEAT_UNITS } from '@dayfern/core/domain/repeat';
 import { MAX_REVIEW_NOTE_LENGTH, REVIEW_KINDS } from '@dayfern/core/domain/review';
 import { TONES } from '@dayfern/core/domain/settings';
@@ -43,6 +45,16 @@ function omitField(data, field) {
 describe.each(COLLECTION_NAMES)('a document of %s', (name) => {
   const data = createDocument(name);
   const { id } = data;
+
+  // A new field fails this test until the sample has it, and the next three until it has a rule.
+  test('has every field of its schema in the sample', () => {
+    const schemaFields = [...Object.keys(RECORD_SCHEMAS[name].entries), 'seq'];
+    expect(Object.keys(data).sort()).toEqual(schemaFields.sort());
+  });
+
+  test('can be created with those fields', async () => {
+    expect(await tryWrite(name, data)).toBe('allowed');
+  });
 
   test.each(Object.keys(data))('requires %s', async (field) => {
     expect(await tryWrite(name, omitField(data, field), { id })).toBe('denied');
@@ -139,6 +151,10 @@ test.each(
   ),
 )('%s.%s refuses free text', async (name, field) => {
   expect(await tryWrite(name, createDocument(name, { [field]: 'free text' }))).toBe('denied');
+});
+
+test('tasks.repeat has every field of its schema in the sample', () => {
+  expect(Object.keys(repeat).sort()).toEqual(Object.keys(repeatSchema.entries).sort());
 });
 
 test.each([...Object.keys(repeat), 'extra'])('tasks.repeat checks %s', async (field) => {
