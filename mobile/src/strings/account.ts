@@ -87,7 +87,7 @@ export const deleteAccountStrings = {
 export const sessionRevokedStrings = {
   title: 'You are signed out here',
   message:
-    'Your account’s email was changed on another device. Nothing was lost. Sign in with the new email, and your tasks sync again.',
+    'Your account’s email was updated on another device. Nothing was lost. Sign in with that email, and your tasks sync again.',
   signIn: 'Sign in',
 };
 
