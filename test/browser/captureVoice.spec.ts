@@ -45,6 +45,17 @@ async function exhaustVoiceCaptures(page) {
   await openTab(page, 'Today');
 }
 
+/** Runs in the page. Resolves with the seconds played once the next playback has ended. */
+function waitForPlaybackEnd() {
+  const { play } = HTMLMediaElement.prototype;
+  return new Promise((resolve) => {
+    HTMLMediaElement.prototype.play = function () {
+      this.addEventListener('ended', () => resolve(this.played.end(0)));
+      return play.call(this);
+    };
+  });
+}
+
 test('acceptance 3: after 3 voice captures the mic opens the upgrade sheet and does not record', async ({
   page,
 }) => {
@@ -87,6 +98,24 @@ test.describe('while offline', () => {
     const from = await getCenter(page.getByRole('heading', { name: 'Voice note' }));
     await dragByTouch(page, from, { x: from.x, y: from.y + 150 });
     await expect(getButton(page, 'Voice note, Lisa needs a connection')).toBeVisible();
+  });
+
+  test('a waiting recording can be played while typing its tasks', async ({ page }) => {
+    await getButton(page, 'Stop recording').click();
+    await getButton(page, 'Type it myself').click();
+    const playback = page.evaluate(waitForPlaybackEnd);
+    await getButton(page, 'Play').click();
+    expect(await playback).toBeGreaterThan(0);
+  });
+
+  test('a waiting recording is discarded only after a confirmation', async ({ page }) => {
+    await getButton(page, 'Stop recording').click();
+    await expect(getButton(page, 'Play')).toBeVisible();
+    await getButton(page, 'Discard').click();
+    await expect(getButton(page, 'Keep it')).toBeVisible();
+    await getButton(page, 'Discard').click();
+    await expect(getSheet(page)).toBeHidden();
+    await expect(getRow(page, 'Voice note')).toBeHidden();
   });
 
   test('Discard during a recording queues nothing', async ({ page }) => {

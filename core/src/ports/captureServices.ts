@@ -25,6 +25,20 @@ export interface Microphone {
   useRecorder(): VoiceRecorder;
 }
 
+export type RecordingPlayer = {
+  isPlaying: boolean;
+  positionSeconds: number;
+  /** 0 until the file has loaded. */
+  durationSeconds: number;
+  play: () => Promise<void>;
+  pause: () => void;
+};
+
+export interface AudioOutput {
+  /** A React hook. Playback stops when its component unmounts, and rewinds at the end. */
+  usePlayer(uri: string): RecordingPlayer;
+}
+
 export type PickImageResult =
   { status: 'picked'; temporaryUri: string } | { status: 'cancelled' | 'permissionDenied' };
 
@@ -52,6 +66,7 @@ export interface CaptureFileStore {
 
 export interface CaptureServices {
   microphone: Microphone;
+  audioOutput: AudioOutput;
   imageLibrary: ImageLibrary;
   captureFiles: CaptureFileStore;
 }

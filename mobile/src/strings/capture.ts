@@ -50,6 +50,16 @@ export const recordingStrings = {
   stop: 'Stop recording',
   formatElapsed: formatDuration,
   formatLimit: (secondCount: number): string => `Stops by itself at ${formatDuration(secondCount)}`,
+  play: 'Play',
+  pause: 'Pause',
+  formatPosition: (positionSeconds: number, durationSeconds: number): string =>
+    `${formatDuration(positionSeconds)} of ${formatDuration(durationSeconds)}`,
+  discardConfirmation: {
+    title: 'Discard this recording?',
+    message: 'It has not become tasks yet, and there is no other copy.',
+    confirmLabel: commonStrings.discard,
+    declineLabel: 'Keep it',
+  },
 };
 
 export const captureJobStrings = {

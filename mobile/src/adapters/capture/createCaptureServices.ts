@@ -1,4 +1,5 @@
 import type { CaptureServices } from '@dayfern/core/ports/captureServices';
+import { createAudioOutput } from './audioOutput';
 import { createCaptureFileStore } from './captureFileStore';
 import { createImageLibrary } from './imageLibrary';
 import { createMicrophone } from './microphone';
@@ -6,6 +7,7 @@ import { createMicrophone } from './microphone';
 export function createCaptureServices(): CaptureServices {
   return {
     microphone: createMicrophone(),
+    audioOutput: createAudioOutput(),
     imageLibrary: createImageLibrary(),
     captureFiles: createCaptureFileStore(),
   };

@@ -1,35 +1,26 @@
-import type { CaptureJob } from '@dayfern/core/domain/captureJob';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Image, ScrollView, StyleSheet } from 'react-native';
-import { useRuntime } from '../../store/runtime';
 import { captureJobStrings } from '../../strings/capture';
 import { Card } from '../../ui/Card';
 import { sizes } from '../../ui/theme';
 
-/** The job's image at full width, scrollable so that it stays readable. Nothing for other kinds. */
-export function ImagePreview({ job: { kind, localFileUri } }: { job: CaptureJob }): ReactNode {
-  const { captureFiles } = useRuntime().services;
-  const [image, setImage] = useState<{ uri: string; aspectRatio: number }>();
+/** Full width and scrollable, so that the text of a tall screenshot stays readable. */
+export function ImagePreview({ uri }: { uri: string }): ReactNode {
+  const [aspectRatio, setAspectRatio] = useState<number>();
 
   useEffect(() => {
-    if (kind !== 'image' || localFileUri === null) return;
-    captureFiles
-      .getFileUri(localFileUri)
-      .then((uri) =>
-        Image.getSize(uri, (width, height) => setImage({ uri, aspectRatio: width / height })),
-      )
-      .catch((error: unknown) => console.warn(`Failed to preview "${localFileUri}"`, error));
-  }, [captureFiles, kind, localFileUri]);
+    Image.getSize(uri, (width, height) => setAspectRatio(width / height));
+  }, [uri]);
 
-  if (!image) return null;
+  if (aspectRatio === undefined) return null;
   return (
     <Card isPadded={false} style={styles.card}>
       <ScrollView nestedScrollEnabled tabIndex={0} style={styles.scrollView}>
         <Image
           accessible
           aria-label={captureJobStrings.imagePreview}
-          source={{ uri: image.uri }}
-          style={[styles.image, { aspectRatio: image.aspectRatio }]}
+          source={{ uri }}
+          style={[styles.image, { aspectRatio }]}
         />
       </ScrollView>
     </Card>

@@ -18,7 +18,7 @@ import { Text } from '../../ui/Text';
 import { ThinkingIndicator } from '../../ui/ThinkingIndicator';
 import { ensureConsent } from '../companion/companionAccess';
 import { openUpgradeSheet } from '../plus/openUpgradeSheet';
-import { ImagePreview } from './ImagePreview';
+import { MediaPreview } from './MediaPreview';
 import { openTypeMyselfSheet } from './openTypeMyselfSheet';
 
 /** The body of Capture review while the job has no candidates. */
@@ -32,7 +32,7 @@ export function JobStatus({ job }: { job: CaptureJob }): ReactNode {
 
   return (
     <>
-      <ImagePreview job={job} />
+      <MediaPreview job={job} />
       {job.status === 'processing' ? (
         <ThinkingIndicator onCancel={() => cancelCaptureJob(runtime, job.id)} />
       ) : (

@@ -7,8 +7,9 @@ import {
   getCaptureJobs,
 } from '../../store/capture/captureJobs';
 import { useRuntime, type Runtime } from '../../store/runtime';
-import { captureJobStrings } from '../../strings/capture';
+import { captureJobStrings, recordingStrings } from '../../strings/capture';
 import { commonStrings } from '../../strings/common';
+import { confirmAction } from '../../ui/sheet/confirmAction';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { openSheet, useCloseSheet } from '../../ui/sheet/sheetStore';
 import { CandidateList, SaveCandidatesButton } from './CandidateList';
@@ -41,13 +42,17 @@ function CaptureReviewSheet({ initialJob }: { initialJob: CaptureJob }): ReactNo
   const isReady = job.status === 'review';
   const titles = isReady ? captureJobStrings.reviewTitles : captureJobStrings.kinds;
 
+  async function discardJob(): Promise<void> {
+    const needsConfirmation = job.kind === 'voice' && !isReady;
+    const confirmation = { ...recordingStrings.discardConfirmation, isDestructive: true };
+    if (needsConfirmation && !(await confirmAction(confirmation))) return;
+    await finishCaptureJob(runtime, job.id);
+  }
+
   return (
     <Sheet
       title={titles[job.kind]}
-      leadingAction={{
-        label: commonStrings.discard,
-        onPress: () => finishCaptureJob(runtime, job.id),
-      }}
+      leadingAction={{ label: commonStrings.discard, onPress: discardJob }}
       action={{ label: captureJobStrings.later, onPress: closeSheet }}
       footer={isReady ? <SaveCandidatesButton job={job} /> : <JobActions job={job} />}
     >

@@ -6,7 +6,7 @@ import { captureJobStrings } from '../../strings/capture';
 import { useGuardedClose } from '../../ui/sheet/confirmAction';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { openSheet, useCloseSheet } from '../../ui/sheet/sheetStore';
-import { ImagePreview } from './ImagePreview';
+import { MediaPreview } from './MediaPreview';
 import { SaveTypedTasksButton, TypedTasksField } from './TypedTasksField';
 import { useTypedTasks } from './useTypedTasks';
 
@@ -27,7 +27,7 @@ function TypeMyselfSheet({ job }: { job: CaptureJob }): ReactNode {
       onCancel={cancelTyping}
       footer={<SaveTypedTasksButton typedTasks={typedTasks} onSaved={finishJob} />}
     >
-      <ImagePreview job={job} />
+      <MediaPreview job={job} />
       <TypedTasksField typedTasks={typedTasks} />
     </Sheet>
   );
