@@ -54,6 +54,9 @@ export function bindEmail(
     }
     const owner = await transaction.get(getAccountReference(firestore, ownerUid));
     transferPurchases(transaction, guest, owner, getNow());
+    // A repeated call must not bring back a session that was revoked since the first.
+    if (guest.get('deleteAt') !== undefined) return ownerUid;
+
     transaction.update(owner.ref, { sessionIds: FieldValue.arrayUnion(sessionId) });
     // Until its verification expires, an interrupted sign-in needs the guest to repeat this call.
     transaction.update(guest.ref, { deleteAt: getNow() + VERIFICATION_LIFETIME_MS });

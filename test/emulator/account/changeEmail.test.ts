@@ -84,6 +84,15 @@ test('a revoked session gets no token from the verification of the new address',
   );
 });
 
+test('a repeated sign-in does not bring back a revoked session', async () => {
+  await guest.signIn(email);
+  server.now += RESEND_DELAY_SECONDS * 1000;
+  await changeEmail(email);
+  await guest.callFunction('completeSignIn', { email });
+  const otherDevice = server.createCaller({ uid: owner.uid, sessionId: guest.uid });
+  expect(await getOutcome(otherDevice.readStatus())).toBe('sessionRevoked');
+});
+
 test('a session that is revoked during its own change cannot finish it', async () => {
   const otherDevice = await server.signInDevice(email);
   await changeEmail();
