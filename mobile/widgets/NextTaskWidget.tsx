@@ -31,7 +31,8 @@ import type { LayoutTheme } from './layoutTheme';
 
 type Props = {
   /** Absent while iOS draws the placeholder. */
-  content?: Omit<WidgetEntry, 'startsAt'> & {
+  content?: {
+    entries: readonly WidgetEntry[];
     todayLink: string;
     captureLink: string;
     theme: LayoutTheme;
@@ -44,17 +45,20 @@ function NextTaskLayout(props: Props, environment: WidgetEnvironment): JSX.Eleme
   if (!props.content)
     return <Image systemName="leaf" modifiers={[containerBackground('clear', 'widget')]} />;
 
-  const { tasks, hasMoreTasks, todayLink, captureLink, theme } = props.content;
+  const { entries, todayLink, captureLink, theme } = props.content;
   const { spacing, controlHeight, labels } = theme;
   const family = environment.widgetFamily;
   const colors = environment.colorScheme === 'dark' ? theme.dark : theme.light;
   // A tinted Home Screen draws every opaque color alike, so a fill would hide its label.
   const controlFill = environment.widgetRenderingMode === 'fullColor' ? colors.softFill : 'clear';
 
+  // WidgetKit redraws a finished timeline on its own schedule, which turns the day over.
+  const entry = entries.filter(({ startsAt }) => startsAt <= Date.now()).at(-1) ?? entries[0];
+  const tasks = entry?.tasks ?? [];
   const donePresses = props.donePresses ?? [];
   const openTasks = tasks.filter(({ id }) => !donePresses.some(({ taskId }) => taskId === id));
   const nextTask = openTasks[0];
-  const emptyText = hasMoreTasks ? labels.openApp : labels.empty;
+  const emptyText = entry?.hasMoreTasks ? labels.openApp : labels.empty;
   const headline = nextTask ? nextTask.title : emptyText;
   const taskLink = nextTask ? nextTask.link : todayLink;
 

@@ -69,7 +69,7 @@ test.each([
   expect(background.style.color).toBe(expectedColor);
 });
 
-test('the widget turns over at midnight with the app closed', async () => {
+test('a redraw after midnight shows the new day with the app closed', async () => {
   await addTasksAndCloseApp('Pay rent tomorrow');
   moveClock(DAY_MS);
   expect(listTexts(renderWidget())).toContain('Pay rent');
@@ -79,7 +79,13 @@ test('a task completed on the widget does not reappear after midnight', async ()
   await addTasksAndCloseApp('Call Jo');
   pressWidgetDone();
   moveClock(DAY_MS);
-  expect(listTexts(renderWidget())).toEqual(['Open Dayfern to see what is next.']);
+  expect(listTexts(renderWidget())).toEqual(['Nothing more for today.']);
+});
+
+test('a task left open stays on the widget after midnight', async () => {
+  await addTasksAndCloseApp('Call Jo');
+  moveClock(DAY_MS);
+  expect(listTexts(renderWidget())).toEqual(['Next · from earlier', 'Call Jo', 'Done']);
 });
 
 test('a double tap on Done moves the widget on by one task with the app closed', async () => {

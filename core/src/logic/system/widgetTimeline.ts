@@ -2,32 +2,23 @@ import type { Task } from '../../domain/task';
 import type { DayString } from '../../domain/time';
 import type { TaskSummary, WidgetEntry } from '../../ports/systemServices';
 import { getDayBounds, listWeekDays, shiftDay } from '../days';
-import { listTasksForDay } from '../tasks/views';
 
-/** Done moves through this many tasks a day while the app stays closed. */
+/** Done moves through this many tasks while the app stays closed. */
 export const MAX_WIDGET_TASK_COUNT = 12;
 
-/**
- * One entry for each day of the week from `today`, then an empty one that stays on screen.
- *
- * expo-widgets records a press of Done only in the entry on screen, and no entry can read another.
- * A task is therefore listed in one entry only, or it would reappear after it was completed.
- */
+/** What Today will hold on each day of the week, then an empty entry that stays on screen. */
 export function planWidgetTimeline(
   openTasks: readonly Task[],
   today: DayString,
   summarizeTask: (task: Task, day: DayString) => TaskSummary,
 ): WidgetEntry[] {
   const days = listWeekDays(today);
-  let dueTaskCount = 0;
   const dayEntries = days.map((day) => {
-    const dayTasks = listTasksForDay(openTasks, day, today);
-    const listedTasks = dayTasks.slice(0, MAX_WIDGET_TASK_COUNT);
-    dueTaskCount += dayTasks.length;
+    const tasks = openTasks.filter((task) => task.dueDate !== null && task.dueDate <= day);
     return {
       startsAt: getDayBounds(day).start,
-      tasks: listedTasks.map((task) => summarizeTask(task, day)),
-      hasMoreTasks: dueTaskCount > listedTasks.length,
+      tasks: tasks.slice(0, MAX_WIDGET_TASK_COUNT).map((task) => summarizeTask(task, day)),
+      hasMoreTasks: tasks.length > MAX_WIDGET_TASK_COUNT,
     };
   });
   const finalEntry = {

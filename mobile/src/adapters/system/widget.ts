@@ -6,24 +6,19 @@ import { nextTaskWidget } from '../../../widgets/NextTaskWidget';
 
 export const widget: Widget = {
   async readDonePresses() {
-    // A press is merged only into the entry that was on screen.
     const entries = await nextTaskWidget.getTimeline();
     return parseDonePresses(entries.flatMap(({ props }) => props.donePresses ?? []));
   },
+  // expo-widgets records a press only in the native entry on screen. With one entry a day, a
+  // completed task would reappear at midnight, so a single native entry holds all the days.
   replaceTimeline(entries) {
-    nextTaskWidget.updateTimeline(
-      entries.map(({ startsAt, tasks, hasMoreTasks }) => ({
-        date: new Date(startsAt),
-        props: {
-          content: {
-            tasks,
-            hasMoreTasks,
-            todayLink: TODAY_LINK,
-            captureLink: WIDGET_CAPTURE_LINK,
-            theme: LAYOUT_THEME,
-          },
-        },
-      })),
-    );
+    nextTaskWidget.updateSnapshot({
+      content: {
+        entries,
+        todayLink: TODAY_LINK,
+        captureLink: WIDGET_CAPTURE_LINK,
+        theme: LAYOUT_THEME,
+      },
+    });
   },
 };
