@@ -40,6 +40,8 @@ const FIXED_HOLIDAYS = {
   "new year['’]?s eve": '31 dec',
 };
 
+const NAMED_MONTH = `\\b(?:in|this|next) ${MONTH}\\b`;
+
 function findWeekday(name: string, startDay: DayString): DayString | null {
   return findDay(startDay, (date) => date.getDay() === toWeekdayIndex(name));
 }
@@ -204,5 +206,10 @@ export const DAY_RULES: PhraseRule[] = [
   defineDateRule(MEDIUM_CONFIDENCE, '\\d\\d?[-./]\\d\\d?[-./]20\\d\\d'),
   defineDateRule(LOW_CONFIDENCE, FRACTION_OR_IDIOM),
   defineDateRule(MEDIUM_CONFIDENCE, '[0-3]?\\d/[0-3]?\\d(?:/\\d\\d)?'),
-  defineDateRule(LOW_CONFIDENCE, `(?:the )?${ORDINAL}(?! thing)`, findOrdinalDay),
+  // In "in April on the 3rd", the ordinal is not the next 3rd.
+  defineDateRule(
+    LOW_CONFIDENCE,
+    `(?<!${NAMED_MONTH}.*)(?:the )?${ORDINAL}(?! thing|.*${NAMED_MONTH})`,
+    findOrdinalDay,
+  ),
 ];
