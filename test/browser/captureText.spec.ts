@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import {
   chooseRadio,
+  disableToastTimeout,
   expectTaskTitles,
   fillPicker,
   getButton,
@@ -26,6 +27,7 @@ test.describe('typed lines', () => {
 
   test('a pasted list becomes one task a line while offline', async ({ page, context }) => {
     await typeLines(page, '- Buy milk\n\n• Water plants\n3. Call mum tomorrow');
+    await disableToastTimeout(page);
     await context.setOffline(true);
     await saveCapture(page, 'Save 3 tasks');
     await expect(page.getByText('Added 3 tasks to Today and Tomorrow.')).toBeVisible();
@@ -37,6 +39,13 @@ test.describe('typed lines', () => {
     await getButton(page, 'Tomorrow, keep as text').click();
     await saveCapture(page, 'Save 2 tasks');
     await expectTaskTitles(page, ['Call mum tomorrow', 'Dentist']);
+  });
+
+  test('a line typed on Today before midnight is saved to the new day', async ({ page }) => {
+    await typeLines(page, 'Buy milk');
+    await page.clock.fastForward('24:00:00');
+    await saveCapture(page, 'Save 1 task');
+    await expect(getRow(page, 'Buy milk')).toHaveAccessibleName('Buy milk');
   });
 
   test('a line over the title limit gets a message and stays in the field', async ({ page }) => {

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import {
   addTasks,
   chooseRadio,
+  disableToastTimeout,
   expectTaskTitles,
   getButton,
   getRow,
@@ -22,6 +23,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('Apply leaves three tasks on Today, and one Undo restores them all', async ({ page }) => {
+  await disableToastTimeout(page);
   await getButton(page, 'Fresh start').click();
   await getButton(page, 'Apply').click();
   await expectTaskTitles(page, TITLES.slice(0, 3));
@@ -36,6 +38,16 @@ test('an edited line is applied', async ({ page }) => {
   await getButton(page, 'Apply').click();
   await openTab(page, 'Inbox');
   await expectTaskTitles(page, ['Bike']);
+});
+
+test('a line set to Today before midnight is still for today after it', async ({ page }) => {
+  await getButton(page, 'Fresh start').click();
+  await getRow(getSheet(page), 'Taxes').click();
+  await chooseRadio(page, 'Today');
+  await page.clock.fastForward('24:00:00');
+  await getButton(page, 'Apply').click();
+  await expect(getSheet(page)).toBeHidden();
+  await expect(getRow(page, 'Taxes')).toHaveAccessibleName('Taxes');
 });
 
 test('a dismissed offer does not return the next day', async ({ page }) => {

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import {
   addTasks,
   chooseRadio,
+  disableToastTimeout,
   getButton,
   getRow,
   getSheet,
@@ -37,6 +38,7 @@ test('the evening review asks only once about a task moved four times', async ({
     await expect(getSheet(page)).toBeHidden();
   }
   await openEveningReview(page);
+  await disableToastTimeout(page);
   await getButton(page, 'Let it go').click();
   await getButton(page, 'Undo').click();
   await expect(getButton(page, 'Take its date off')).toBeVisible();

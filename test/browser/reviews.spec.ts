@@ -1,6 +1,8 @@
+import { DAY_MS } from '@dayfern/core/domain/time';
 import { expect } from '@playwright/test';
 import {
   addTasks,
+  disableToastTimeout,
   expectTaskTitles,
   getButton,
   getMorningOfLastWeek,
@@ -29,6 +31,7 @@ test.describe('in the evening', () => {
   });
 
   test('Carry to tomorrow works offline and has one Undo', async ({ page, context }) => {
+    await disableToastTimeout(page);
     await openReviews(page);
     await context.setOffline(true);
     await getRow(page, 'Evening review').click();
@@ -69,6 +72,35 @@ test.describe('in the evening', () => {
     await getButton(page, 'Back').click();
     await expect(getButton(page, 'Settings')).toBeVisible();
     await expect(getButton(page, 'Look back')).toBeHidden();
+  });
+});
+
+test.describe('the free evening note', () => {
+  async function askForEveningNote(page, morning) {
+    await openApp(page, { time: morning });
+    await addTasks(page, 'Buy milk');
+    await page.clock.fastForward('10:00:00');
+    await openEveningReview(page);
+    await getButton(page, 'Ask Lisa').click();
+    await grantConsent(page);
+    await expect(getButton(page, 'Edit note')).toBeVisible();
+  }
+
+  test('is followed by the upgrade sheet until the server’s day has ended', async ({ page }) => {
+    await askForEveningNote(page, getMorningOfLastWeek(SUNDAY));
+    await getButton(page, 'Back').click();
+    await page.clock.fastForward('24:00:00');
+    await page.getByRole('button', { name: 'Evening review, Monday' }).click();
+    await getButton(page, 'Ask Lisa').click();
+    await expect(getSheet(page)).toContainText('You have used today’s free evening note.');
+  });
+
+  test('cannot be rewritten after midnight with the use of the next evening', async ({ page }) => {
+    // With its clock ahead of the server's, the app counts the limit as reset.
+    await askForEveningNote(page, getMorningOfLastWeek(SUNDAY).getTime() + 21 * DAY_MS);
+    await page.clock.fastForward('06:00:00');
+    await expect(getButton(page, 'Buy milk, from earlier')).toBeVisible();
+    await expect(getButton(page, 'Ask again')).toBeHidden();
   });
 });
 

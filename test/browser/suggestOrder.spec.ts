@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import {
   addTasks,
+  disableToastTimeout,
   expectTaskTitles,
   getButton,
   getSheet,
@@ -40,6 +41,7 @@ test.describe('with a preview', () => {
   });
 
   test('Apply reorders Today and can be undone', async ({ page }) => {
+    await disableToastTimeout(page);
     await getButton(page, 'Apply').click();
     await expectTaskTitles(page, TITLES.toReversed());
     await getButton(page, 'Undo').click();

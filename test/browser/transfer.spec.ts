@@ -12,6 +12,7 @@ import {
   THURSDAY_MORNING,
 } from './support/app';
 import { test } from './support/fixtures';
+import { getCenter } from './support/gestures';
 import { chooseImportFile, openImportSheet } from './support/transfer';
 
 const PROJECT = `TYPE,CONTENT,DATE
@@ -64,6 +65,16 @@ test('Undo removes the imported tasks', async ({ page }) => {
   await expectTaskTitles(page, ['Buy milk']);
 });
 
+test('a double tap on Import leaves its Undo on screen', async ({ page }) => {
+  await previewProject(page);
+  const { x, y } = await getCenter(getButton(page, 'Import 2 tasks'));
+  await page.touchscreen.tap(x, y);
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await page.touchscreen.tap(x, y);
+  await getButton(page, 'Undo').click();
+  await expect(getSheet(page)).toContainText('Import undone.');
+});
+
 test('a file of another kind gets a message that names the cause', async ({ page }) => {
   await openImportSheet(page);
   await chooseImportFile(page, 'people.csv', 'Name,Email');
@@ -75,9 +86,10 @@ test('an exported backup imports on a second device', async ({ page, secondDevic
   await createList(page, 'Errands');
   await openTab(page, 'Today');
   await getButton(page, 'Settings').click();
+  await getRow(page, 'Export a backup').click();
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getRow(page, 'Export a backup').click(),
+    getButton(page, 'Save or share').click(),
   ]);
   expect(download.suggestedFilename()).toBe('dayfern-backup-2027-01-07.json');
 

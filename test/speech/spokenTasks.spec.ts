@@ -44,6 +44,24 @@ test('a spoken sentence becomes tasks that are on Today after a restart', async 
   await expectTaskTitles(page, ['Call the doctor', 'Clean the kitchen']);
 });
 
+test('acceptance 3: after three transcribed recordings the mic opens the upgrade sheet', async ({
+  page,
+}) => {
+  await speakIntoMicrophone('I need to call the doctor');
+  await openApp(page);
+  for (let captureIndex = 0; captureIndex < 3; captureIndex += 1) {
+    await recordVoiceNote(page, 4);
+    if (captureIndex === 0) await getButton(page, 'Allow').click();
+    await saveCapture(page, /^Save \d/);
+  }
+
+  await getButton(page, 'Capture').click();
+  await getButton(page, 'Record').click();
+
+  await expect(getSheet(page)).toContainText('You have used today’s 3 voice captures.');
+  await expect(page.getByRole('timer')).toBeHidden();
+});
+
 test('a silent recording gets a message and costs no use', async ({ page }) => {
   await writeMicrophoneInput(['-f', 'lavfi', '-i', 'anullsrc', '-t', '2']);
   await openApp(page);

@@ -65,6 +65,10 @@ export const importStrings = {
     taskCount === 0 ? 'Import' : `Import ${formatTaskCount(taskCount)}`,
   formatImported: (taskCount: number): string =>
     taskCount === 0 ? 'The file is imported.' : `${formatTaskCount(taskCount)} imported.`,
+  destination: {
+    label: 'Where to find your tasks',
+    hint: 'In their lists, on their days or in the Inbox',
+  },
   notStored:
     'Not all of this is saved yet, and this device may be full. Dayfern keeps trying while it is open.',
   undone: 'Import undone.',
@@ -72,6 +76,13 @@ export const importStrings = {
 
 export const exportStrings = {
   title: 'Export a backup',
+  introduction: 'One file that Dayfern can import again. Anyone who has it can read it.',
+  included: {
+    label: 'In the backup',
+    hint: 'Your tasks, lists and reviews, Lisa’s settings and what she remembers',
+  },
+  excluded: { label: 'Left out', hint: 'Your chat, waiting captures, email and purchase' },
+  save: 'Save or share',
   preparing: 'Preparing your backup',
   failed: 'The backup could not be made. Your tasks are safe.',
 };

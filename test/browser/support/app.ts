@@ -15,6 +15,7 @@ export function getMorningOfLastWeek(weekday) {
 }
 
 const LAST_THURSDAY_MORNING = getMorningOfLastWeek(4);
+const TOAST_DURATION_MS = 5000;
 
 /** The quick-add field is busy until the deferred modules have loaded. */
 async function waitUntilLoaded(app) {
@@ -39,6 +40,15 @@ export async function openWorkbench(page, { time = LAST_THURSDAY_MORNING } = {})
   const app = page.frameLocator('iframe[title="Dayfern"]');
   await waitUntilLoaded(app);
   return { app, panel: page.getByRole('complementary', { name: 'Side panel' }) };
+}
+
+/** Stops later toasts from expiring, so that a slow machine cannot miss an Undo. */
+export async function disableToastTimeout(page) {
+  await page.evaluate((toastDurationMs) => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs, ...callbackArguments) =>
+      delayMs === toastDurationMs ? undefined : setTimeout(callback, delayMs, ...callbackArguments);
+  }, TOAST_DURATION_MS);
 }
 
 export function getButton(app, name) {

@@ -5,8 +5,10 @@ import {
   updateTypedLines,
   type TypedLine,
 } from '@dayfern/core/logic/capture/taskLines';
+import { getLaterDay } from '@dayfern/core/logic/days';
 import type { QuickAddField } from '@dayfern/core/logic/quickAdd/parseQuickAdd';
 import { useState } from 'react';
+import { useToday } from '../../store/hooks';
 import { useRuntime } from '../../store/runtime';
 import { useQuickAddParser, type ParsedEntry } from '../quickAdd/useQuickAddParser';
 import { saveCapturedTasks } from './saveCapturedTasks';
@@ -28,7 +30,10 @@ export type TypedTasks = {
 /** The state of a text field in which each line is a task. A keystroke parses only its own line. */
 export function useTypedTasks(initialText: string, defaults: CaptureDefaults): TypedTasks {
   const runtime = useRuntime();
-  const parseEntry = useQuickAddParser(defaults.dueDate ?? null);
+  const today = useToday();
+  // Midnight can pass while the sheet is open.
+  const defaultDay = defaults.dueDate ? getLaterDay(defaults.dueDate, today) : null;
+  const parseEntry = useQuickAddParser(defaultDay);
 
   function parseLine(line: TypedLine): ParsedLine {
     return { ...line, entry: parseEntry(line.text, line.ignoredFields) };
@@ -61,7 +66,12 @@ export function useTypedTasks(initialText: string, defaults: CaptureDefaults): T
     },
     saveTasks() {
       const { listId = null, source = 'typed' } = defaults;
-      const inputs = entries.map(({ result }) => ({ ...result, listId, source }));
+      const inputs = entries.map(({ result, typedFields }) => ({
+        ...result,
+        dueDate: typedFields.length === 0 ? defaultDay : result.dueDate,
+        listId,
+        source,
+      }));
       saveCapturedTasks(runtime, inputs);
     },
   };

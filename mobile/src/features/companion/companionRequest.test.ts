@@ -48,10 +48,19 @@ test('declined access cancels before anything is sent', async () => {
   expect(fetchReply).not.toHaveBeenCalled();
 });
 
-test('a cancel during the access check sends nothing', async () => {
+test('a cancel right after the start skips the access check', async () => {
   const pendingState = runRequest();
   request.cancel();
   await pendingState;
+  expect(ensureCompanionAccess).not.toHaveBeenCalled();
+});
+
+test('a cancel during the access check sends nothing', async () => {
+  vi.mocked(ensureCompanionAccess).mockImplementation(async () => {
+    request.cancel();
+    return true;
+  });
+  await runRequest();
   expect(fetchReply).not.toHaveBeenCalled();
 });
 

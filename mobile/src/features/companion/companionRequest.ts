@@ -70,6 +70,9 @@ export function createCompanionRequest<Reply>(
       abortController = new AbortController();
       const { signal } = abortController;
       state.setState({ status: 'thinking' }, true);
+      // Ends the tap's task, so that the thinking state paints before the request is built.
+      await new Promise<void>((resolve) => setTimeout(resolve));
+      if (signal.aborted) return;
 
       const result = await runRequest(runtime, feature, fetchReply, signal).catch(
         (error: unknown): RequestState<Reply> => ({

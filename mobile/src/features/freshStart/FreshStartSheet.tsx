@@ -1,4 +1,5 @@
 import type { DayString } from '@dayfern/core/domain/time';
+import { getLaterDay } from '@dayfern/core/logic/days';
 import { proposeFreshStart } from '@dayfern/core/logic/freshStart/freshStart';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -31,7 +32,9 @@ export function FreshStartSheet(): ReactNode {
 
   const moves = proposal.map((move) => {
     const dueDate = editedDueDates[move.task.id];
-    return dueDate === undefined ? move : { ...move, dueDate };
+    if (dueDate === undefined) return move;
+    // A day that was chosen before midnight can now be in the past.
+    return { ...move, dueDate: dueDate && getLaterDay(dueDate, today) };
   });
 
   function editDueDate(taskId: string, dueDate: DayString | null): void {

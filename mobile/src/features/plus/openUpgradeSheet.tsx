@@ -4,6 +4,7 @@ import Brain from 'lucide-react-native/icons/brain';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Mic from 'lucide-react-native/icons/mic';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useAccountStatus } from '../../store/account/serverClient';
 import { refreshBoundAccount } from '../../store/account/sessionWorker';
@@ -29,6 +30,7 @@ function BenefitList(): ReactNode {
       <FormRow icon={Mic} label={benefits.voice} />
       <FormRow icon={Brain} label={benefits.memory} />
       <FormRow icon={NotebookPen} label={benefits.weeklyReview} />
+      <FormRow icon={Sparkles} label={benefits.limits} />
     </FormCard>
   );
 }

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { useRecords } from '../../store/hooks';
+import { useHasPlus } from '../../store/plus/useHasPlus';
 import { generateReviewNote, saveEditedNote, selectReview } from '../../store/review/reviewNotes';
 import { useRuntime, type Runtime } from '../../store/runtime';
 import { reviewNoteStrings } from '../../strings/review';
@@ -15,7 +16,6 @@ import { Pill, PillRow } from '../../ui/Pill';
 import { openSheet } from '../../ui/sheet/sheetStore';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
-import { useRemainingUses } from '../companion/useRemainingUses';
 import { RequestStatus } from '../companion/RequestStatus';
 import { TextEditorSheet } from '../companion/TextEditorSheet';
 import { useCompanionRequest } from '../companion/useCompanionRequest';
@@ -48,14 +48,15 @@ export function ReviewNote({
   const runtime = useRuntime();
   const feature = `${period.kind}Review` as const;
   const review = useRecords((state) => selectReview(state, period));
-  const remainingUses = useRemainingUses(feature);
+  const isPlus = useHasPlus();
   const request = useCompanionRequest(feature, (_runtime, signal) =>
     generateReviewNote(runtime, period, signal),
   );
 
   const noteText = review?.noteText ?? '';
   const hasNote = noteText !== '';
-  const offersLisa = canAskLisa && !review?.edited && (!hasNote || remainingUses > 0);
+  // On the free plan, asking again after midnight would spend the use of the coming evening.
+  const offersLisa = canAskLisa && !review?.edited && (!hasNote || isPlus);
 
   return (
     <>

@@ -1,16 +1,20 @@
+import Download from 'lucide-react-native/icons/download';
 import Send from 'lucide-react-native/icons/send';
+import Share from 'lucide-react-native/icons/share';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { getCompanionConsent } from '../../store/companion/consent';
 import { useRuntime } from '../../store/runtime';
 import { settingsStrings } from '../../strings/settings';
+import { exportStrings, importStrings } from '../../strings/transfer';
 import { FormCard, FormRow, SwitchRow } from '../../ui/FormCard';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { openSheet } from '../../ui/sheet/sheetStore';
 import { ensureConsent } from '../companion/companionAccess';
 import { navigationRef } from '../routes';
-import { ExportRow } from '../transfer/ExportRow';
-import { ImportRow } from '../transfer/ImportRow';
+import { ExportSheet } from '../transfer/ExportSheet';
+import { ImportSheet } from '../transfer/ImportSheet';
 
 function ConsentSwitch(): ReactNode {
   const runtime = useRuntime();
@@ -32,8 +36,16 @@ export function DataSection(): ReactNode {
     <>
       <SectionHeader title={settingsStrings.data} />
       <FormCard>
-        <ImportRow />
-        <ExportRow />
+        <FormRow
+          icon={Download}
+          label={importStrings.title}
+          onPress={() => openSheet(<ImportSheet />)}
+        />
+        <FormRow
+          icon={Share}
+          label={exportStrings.title}
+          onPress={() => openSheet(<ExportSheet />)}
+        />
         <ConsentSwitch />
         <FormRow
           icon={Shield}

@@ -70,11 +70,12 @@ export function ImportSheet(): ReactNode {
     }
     case 'imported': {
       const { appliedImport } = stage;
+      // No control takes the position of the Import button, so a double tap on it does nothing more.
       return (
         <Sheet
           title={title}
           cancelLabel={commonStrings.close}
-          footer={<Button label={commonStrings.done} onPress={closeSheet} />}
+          action={{ label: commonStrings.done, onPress: closeSheet }}
         >
           <Notice
             icon={Check}
@@ -82,6 +83,9 @@ export function ImportSheet(): ReactNode {
             action={{ label: commonStrings.undo, onPress: () => revertImport(appliedImport) }}
           />
           {!appliedImport.isStored && <Notice message={importStrings.notStored} />}
+          <FormCard>
+            <FormRow {...importStrings.destination} />
+          </FormCard>
         </Sheet>
       );
     }
