@@ -8,7 +8,15 @@ import {
   signIn,
   submitEmail,
 } from './support/account';
-import { addTasks, expectTaskTitles, getButton, getRow, getTaskRing, openApp } from './support/app';
+import {
+  addTasks,
+  expectTaskTitles,
+  getButton,
+  getRow,
+  getSheet,
+  getTaskRing,
+  openApp,
+} from './support/app';
 import { test } from './support/fixtures';
 
 /** Resolves with the address of a new account that holds one task. */
@@ -85,7 +93,8 @@ test('sign-out empties the device, and Replace brings back only the account’s 
   const email = await bindWithTask(page, 'Buy milk');
   await getButton(page, 'Settings').click();
   await getRow(page, 'Sign out').click();
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await getButton(getSheet(page), 'Sign out').click();
+  await expect(getSheet(page)).toBeHidden();
   await expect(page.getByText('Nothing planned — add one thing.')).toBeVisible();
 
   await addTasks(page, 'Pay rent');

@@ -43,6 +43,7 @@ export const signInStrings = {
     message:
       'The tasks, lists and notes on this device are removed once your account has downloaded. Your account does not change.',
     confirmLabel: 'Replace',
+    declineLabel: 'Go back',
   },
   done: 'You are signed in. Your tasks now sync.',
   inProgress: 'Signing in',
@@ -102,6 +103,7 @@ export const accountGoneStrings = {
     message:
       'Your tasks, lists, reviews and chat are erased from this device. This cannot be undone.',
     confirmLabel: 'Erase',
+    declineLabel: 'Keep my tasks',
   },
 };
 

@@ -82,7 +82,6 @@ export async function tourAccountNotices({ page, ...tour }) {
     saveTasks(runtime, Array(PUSH_BATCH_SIZE + 1).fill({ title: 'Buy milk', source: 'typed' }));
     return getAccountSession(runtime).update(() => ({
       phase: 'guest',
-      isAccountGone: true,
       signOutReason: 'accountDeleted',
     }));
   });
