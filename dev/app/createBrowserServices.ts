@@ -4,7 +4,7 @@ import type { Server } from '@dayfern/core/ports/server';
 import { createDevice } from '@dayfern/mobile/src/adapters/device';
 import type { Services } from '@dayfern/mobile/src/store/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createBrowserAccountServices } from './account/createBrowserAccountServices';
+import { browserBilling } from './account/browserBilling';
 import { createBrowserCaptureServices } from './capture/createBrowserCaptureServices';
 import { ports } from './devAddresses';
 import { createBrowserNotificationServices } from './notification/createBrowserNotificationServices';
@@ -32,7 +32,7 @@ export function createBrowserServices(): Services {
     },
     loadServer: memoizeAsync(loadServer),
     pickDateTime: pickDateTimeInBrowser,
-    ...createBrowserAccountServices(),
+    billing: browserBilling,
     ...createBrowserCaptureServices(),
     ...createBrowserNotificationServices(),
     ...createBrowserSystemServices(),

@@ -73,3 +73,24 @@ test('a tick is animated without Reduce Motion', async ({ page }) => {
     MAX_STATIC_VALUE_COUNT,
   );
 });
+
+for (const [reducedMotion, playState] of [
+  ['reduce', 'paused'],
+  ['no-preference', 'running'],
+]) {
+  test(`the spinner of a busy button is ${playState} with reducedMotion "${reducedMotion}"`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await page.route('**/test-store/*/buy', () => {});
+    await openApp(page);
+    await getButton(page, 'Settings').click();
+    await getRow(page, 'Dayfern Plus').click();
+
+    await getButton(page, 'Buy').click();
+
+    const readPlayStates = () =>
+      page.evaluate(() => document.getAnimations().map((animation) => animation.playState));
+    await expect.poll(readPlayStates).toEqual([playState]);
+  });
+}

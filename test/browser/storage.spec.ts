@@ -44,15 +44,17 @@ test('full storage shows a notice, and the change is stored once there is space'
   await expectTaskTitles(page, ['Buy milk', 'Pay rent', 'Call mum']);
 });
 
-test('full storage is also reported away from Today', async ({ page }) => {
-  await openTab(page, 'Inbox');
-  await page.evaluate(breakStorageMethod, 'setItem');
-  await addTasks(page, 'Call mum');
+for (const tabName of ['Today', 'Inbox']) {
+  test(`full storage shows a toast on ${tabName}`, async ({ page }) => {
+    await openTab(page, tabName);
+    await page.evaluate(breakStorageMethod, 'setItem');
+    await addTasks(page, 'Call mum');
 
-  await expect(
-    page.getByText(/This device may be full\.$/).filter({ visible: true }),
-  ).toBeVisible();
-});
+    await expect(
+      page.getByText(/This device may be full\.$/).filter({ visible: true }),
+    ).toBeVisible();
+  });
+}
 
 test('a damaged value shows a notice and keeps the other tasks', async ({ page }) => {
   await replaceInStoredTasks(page, '"Buy milk"', '"Buy m');

@@ -26,13 +26,14 @@ function createScreenshotDriver(page, dataName) {
     });
   }
 
-  return createTourDriver(page, async (viewName, topLayer) => {
+  return createTourDriver(page, async (viewName, { topLayer, subject }) => {
     if ((await topLayer.getByRole('textbox').count()) > 0) {
       await page.setViewportSize(KEYBOARD_OPEN_VIEWPORT);
       await saveScreenshot('keyboard', viewName);
     }
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
+      await subject.scrollIntoViewIfNeeded();
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
         await saveScreenshot(`${viewport.width}-${colorScheme}`, viewName);

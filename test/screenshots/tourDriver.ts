@@ -15,7 +15,7 @@ export async function waitForPaint(page) {
   );
 }
 
-/** The steps that tours are written in. `inspectView(viewName, topLayer)` runs for each view. */
+/** The steps that tours are written in. `inspectView` runs once for each view. */
 export function createTourDriver(page, inspectView) {
   // The sheet while one is open, and otherwise the page.
   const topLayer = page.locator('body').or(getSheet(page)).last();
@@ -25,8 +25,9 @@ export function createTourDriver(page, inspectView) {
   }
 
   async function visitView(viewName, expectedText) {
-    await expect(topLayer.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-    await inspectView(viewName, topLayer);
+    const subject = topLayer.getByText(expectedText).filter({ visible: true }).first();
+    await expect(subject).toBeVisible();
+    await inspectView(viewName, { topLayer, subject });
   }
 
   async function closeSheet() {

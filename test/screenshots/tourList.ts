@@ -1,4 +1,4 @@
-import { tourAccount, tourAccountNotices } from './tours/accountTours';
+import { tourAccount, tourAccountNotices, tourRevokedSession } from './tours/accountTours';
 import { tourFreeCapture, tourPlus } from './tours/captureTours';
 import { tourCompanion, tourRequestStates } from './tours/companionTours';
 import { tourErrorScreen, tourStorageFailures } from './tours/failureTours';
@@ -27,6 +27,7 @@ export const STATE_TOURS = {
   settings: tourSettings,
   account: tourAccount,
   'account notices': tourAccountNotices,
+  'revoked session': tourRevokedSession,
   'storage failures': tourStorageFailures,
   'error screen': tourErrorScreen,
 };

@@ -6,6 +6,7 @@ import type {
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { PanelSection } from '../panel/PanelSection';
+import { resumeApp } from '../system/systemActions';
 import { browserNotifications } from './createBrowserNotificationServices';
 import type { FiredNotification } from './notificationSimulator';
 
@@ -15,7 +16,7 @@ const ACTIONS_BY_KIND = { reminder: ['open', 'done', 'snooze'], nudge: ['open'] 
 function setPermission(permission: NotificationPermission): void {
   browserNotifications.state.setState({ permission });
   // On a phone the user returns from the system settings, which resumes the app.
-  document.dispatchEvent(new Event('visibilitychange'));
+  resumeApp();
 }
 
 function NotificationSummary({ notification }: { notification: PlannedNotification }): ReactNode {

@@ -1,7 +1,7 @@
-import { RuntimeContext, type Runtime } from '@dayfern/mobile/src/store/runtime';
 import type { ReactNode } from 'react';
 import { createPortal } from 'react-dom';
-import { AccountPanel } from '../account/AccountPanel';
+import { MailboxPanel } from '../account/MailboxPanel';
+import { TestStorePanel } from '../account/TestStorePanel';
 import { AssistantPanel } from '../assistant/AssistantPanel';
 import { NotificationPanel } from '../notification/NotificationPanel';
 import { SystemPanel } from '../system/SystemPanel';
@@ -17,21 +17,16 @@ function EmulatorStatus(): ReactNode {
   );
 }
 
-export function SidePanel({
-  runtime,
-  container,
-}: {
-  runtime: Runtime;
-  container: HTMLElement;
-}): ReactNode {
+export function SidePanel({ container }: { container: HTMLElement }): ReactNode {
   return createPortal(
-    <RuntimeContext value={runtime}>
+    <>
       <EmulatorStatus />
       <AssistantPanel />
-      <AccountPanel />
+      <MailboxPanel />
+      <TestStorePanel />
       <NotificationPanel />
       <SystemPanel />
-    </RuntimeContext>,
+    </>,
     container,
   );
 }

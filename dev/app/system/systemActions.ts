@@ -2,7 +2,7 @@ import type { SharedItem } from '@dayfern/core/ports/systemServices';
 import { browserSystem } from './browserSystem';
 
 /** React Native for Web reports this event as a return to the foreground. */
-function resumeApp(): void {
+export function resumeApp(): void {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 

@@ -27,6 +27,7 @@ export const chatStrings = {
   clearConfirmation: {
     title: 'Clear this chat?',
     message: 'The messages are removed from this device. Your tasks and what Lisa remembers stay.',
+    declineLabel: 'Keep chat',
   },
 };
 

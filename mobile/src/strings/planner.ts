@@ -83,6 +83,7 @@ export const listStrings = {
   deleted: 'List deleted. Its tasks are in the Inbox.',
   emptyList: 'Nothing in this list yet.',
   missingTitle: 'List',
+  missing: 'This list is no longer here.',
   more: 'More',
   later: 'Later',
   laterSubtitle: 'Beyond the next seven days.',

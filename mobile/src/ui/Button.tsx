@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
-import { createThemedStyles, radii, sizes, spacing, useColors } from './theme';
+import { createThemedStyles, radii, sizes, spacing } from './theme';
 import { Touchable } from './Touchable';
 
 export type Action = { label: string; onPress: () => void; isDisabled?: boolean };
@@ -23,7 +23,6 @@ export function Button({
   isBusy,
 }: Props): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   const labelColor = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -37,7 +36,7 @@ export function Button({
         variant === 'secondary' && styles.secondary,
       ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
+      {isBusy && <Spinner color={labelColor} />}
       <Text variant="action" color={labelColor} isCentered style={styles.label}>
         {label}
       </Text>

@@ -9,7 +9,8 @@ type Props = {
   kindLabel: string;
   title: string;
   detail?: string;
-  /** Pills. */ children: ReactNode;
+  /** Pills. */
+  children: ReactNode;
 };
 
 export function ProposalCard({ kindLabel, title, detail, children }: Props): ReactNode {

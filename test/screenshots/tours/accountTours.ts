@@ -65,7 +65,7 @@ async function tourReplace({ page, ...tour }, email) {
   await page.clock.fastForward('01:00');
   await tour.visitView('task-missing', 'This task is no longer here.');
   await tour.closeSheet();
-  await tour.visitView('list-missing', 'List deleted.');
+  await tour.visitView('list-missing', 'This list is no longer here.');
 }
 
 export async function tourAccount(tour) {
@@ -77,13 +77,20 @@ export async function tourAccount(tour) {
   await tourReplace(tour, email);
 }
 
+function saveSignOutReason(runtime, signOutReason) {
+  return getAccountSession(runtime).update(() => ({ phase: 'guest', signOutReason }));
+}
+
+export async function tourRevokedSession({ page, ...tour }) {
+  await seedStorage(page, (runtime) => saveSignOutReason(runtime, 'sessionRevoked'));
+  await openApp(page);
+  await tour.visitView('session-revoked', 'You are signed out here');
+}
+
 export async function tourAccountNotices({ page, ...tour }) {
   await seedStorage(page, (runtime) => {
     saveTasks(runtime, Array(PUSH_BATCH_SIZE + 1).fill({ title: 'Buy milk', source: 'typed' }));
-    return getAccountSession(runtime).update(() => ({
-      phase: 'guest',
-      signOutReason: 'accountDeleted',
-    }));
+    return saveSignOutReason(runtime, 'accountDeleted');
   });
   await openApp(page);
   await tour.visitView('account-gone', 'You are a guest again');

@@ -1,6 +1,6 @@
 import { renderScreenshot } from '@dayfern/dev/eval/renderScreenshot';
 import { openApp } from '../../browser/support/app';
-import { pickImage } from '../../browser/support/capture';
+import { pickImage, recordVoiceNote } from '../../browser/support/capture';
 import { openReviews } from '../../browser/support/lisa';
 import { buyPlus } from '../../browser/support/plus';
 import { UNFINISHED_JOBS } from '../sampleData';
@@ -61,6 +61,10 @@ export async function tourPlus({ page, ...tour }) {
   await pickImage(page, await renderScreenshot('note', ['call dentist, pay rent']));
   await tour.visitView('capture-offline', 'when you are back online');
   await tour.visitSheet('Type it myself', 'type-it-myself', 'Save tasks');
+  await tour.closeSheet();
+  await recordVoiceNote(page, 1);
+  await tour.visitView('recording-offline', 'when you are back online');
+  await tour.visitSheet('Discard', 'discard-recording', 'Discard this recording?');
   await tour.closeSheet();
   await openReviews(page);
   await tour.openView('Weekly review', 'weekly-review', 'A quiet week');

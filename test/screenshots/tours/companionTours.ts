@@ -47,7 +47,8 @@ export async function tourRequestStates({ page, ...tour }) {
   await tour.visitView('order-thinking', 'Lisa is thinking');
   await tour.closeSheet();
   await openTab(page, 'Lisa');
-  await tour.openView('Plan my day', 'chat-thinking', 'Lisa is thinking');
+  await sendMessage(page, 'Plan my day');
+  await tour.visitView('chat-thinking', 'Lisa is thinking');
   await tour.pressButton('Cancel');
 
   await tour.disconnectServer();

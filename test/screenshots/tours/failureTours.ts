@@ -1,4 +1,4 @@
-import { addTasks, openApp, openTab } from '../../browser/support/app';
+import { addTasks, getTaskRing, openApp, openTab } from '../../browser/support/app';
 import { breakStorageMethod, replaceInStoredTasks } from '../../browser/support/storageFaults';
 
 export async function tourStorageFailures({ page, ...tour }) {
@@ -15,6 +15,7 @@ export async function tourStorageFailures({ page, ...tour }) {
   await tour.visitView('storage-full', 'not saved yet');
 
   await page.reload();
+  await getTaskRing(page, 'Buy milk').waitFor();
   await replaceInStoredTasks(page, '"Buy milk"', '"Buy m');
   await page.reload();
   await tour.visitView('storage-damaged', 'could not be read');

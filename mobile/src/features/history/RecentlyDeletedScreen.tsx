@@ -2,7 +2,7 @@ import type { Task } from '@dayfern/core/domain/task';
 import { toDayString } from '@dayfern/core/logic/days';
 import { listDeletedTasks } from '@dayfern/core/logic/tasks/views';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDateFormatter, useRecords } from '../../store/hooks';
 import { useRuntime, type Runtime } from '../../store/runtime';
 import { restoreTask } from '../../store/tasks/taskActions';
@@ -11,7 +11,7 @@ import { Card } from '../../ui/Card';
 import { Pill } from '../../ui/Pill';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
+import { sizes, spacing } from '../../ui/theme';
 import { showToast } from '../../ui/toast/toastStore';
 import { describeTaskLocation } from '../task/taskFeedback';
 import { TaskFlatList } from '../task/TaskFlatList';
@@ -26,12 +26,13 @@ function restoreWithToast(runtime: Runtime, task: Task): void {
 function DeletedTaskRow({ taskId }: { taskId: string }): ReactNode {
   const runtime = useRuntime();
   const dates = useDateFormatter();
+  const { fontScale } = useWindowDimensions();
   const task = useRecords((state) => state.tasks.get(taskId));
   if (!task || task.deletedAt === null) return null;
 
   return (
     <Card style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: sizes.rowLabel * fontScale }]}>
         <Text variant="task">{task.title}</Text>
         <Text variant="meta" color="muted">
           {dates.formatRelativeDay(toDayString(task.deletedAt))}
@@ -62,6 +63,7 @@ export function RecentlyDeletedScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  // With large text, the pill moves below the title.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -24,7 +24,7 @@ export function ListDetailScreen(): ReactNode {
   if (!list)
     return (
       <Screen title={listStrings.missingTitle}>
-        <EmptyState message={listStrings.deleted} />
+        <EmptyState message={listStrings.missing} />
       </Screen>
     );
 

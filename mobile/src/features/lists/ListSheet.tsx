@@ -1,78 +1,16 @@
-import { createRequiredTextSchema } from '@dayfern/core/domain/fieldSchemas';
-import { LIST_COLORS, MAX_LIST_NAME_LENGTH, type TaskList } from '@dayfern/core/domain/taskList';
+import { LIST_COLORS, type TaskList } from '@dayfern/core/domain/taskList';
 import { pickChangedFields } from '@dayfern/core/logic/records/pickChangedFields';
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import * as v from 'valibot';
 import { useRecords } from '../../store/hooks';
 import { selectLists } from '../../store/records/selectors';
 import { useRuntime } from '../../store/runtime';
 import { addList, deleteList, updateList } from '../../store/tasks/listActions';
-import { commonStrings } from '../../strings/common';
 import { listStrings } from '../../strings/planner';
 import { Button } from '../../ui/Button';
-import { SectionHeader } from '../../ui/SectionHeader';
-import { useGuardedClose } from '../../ui/sheet/confirmAction';
-import { Sheet } from '../../ui/sheet/Sheet';
 import { openSheet, openSheetForResult, useCloseSheet } from '../../ui/sheet/sheetStore';
-import { TextField } from '../../ui/TextField';
 import { showUndoToast } from '../../ui/toast/toastStore';
-import { useTextFieldProps } from '../../ui/useTextFieldProps';
 import { openTab } from '../routes';
-import { ColorPicker } from './ColorPicker';
-
-type ListFields = Pick<TaskList, 'name' | 'color'>;
-
-const listFieldsSchema = v.object({
-  name: createRequiredTextSchema(MAX_LIST_NAME_LENGTH, listStrings.nameErrors),
-  color: v.picklist(LIST_COLORS),
-});
-
-type ListFormProps = {
-  title: string;
-  initialFields: ListFields;
-  onSave: (fields: ListFields) => void;
-  children?: ReactNode;
-};
-
-function ListForm({ title, initialFields, onSave, children }: ListFormProps): ReactNode {
-  const closeSheet = useCloseSheet();
-  const { control, handleSubmit, formState } = useForm<ListFields>({
-    defaultValues: initialFields,
-    resolver: valibotResolver(listFieldsSchema),
-  });
-  const nameField = useTextFieldProps(control, 'name');
-  const cancelEditing = useGuardedClose(formState.isDirty);
-
-  const submitForm = handleSubmit((fields) => {
-    onSave(fields);
-    closeSheet();
-  });
-
-  return (
-    <Sheet
-      title={title}
-      onCancel={cancelEditing}
-      action={{ label: commonStrings.save, onPress: submitForm }}
-    >
-      <TextField
-        {...nameField}
-        label={listStrings.name}
-        autoFocus={initialFields.name === ''}
-        enterKeyHint="done"
-        onSubmitEditing={() => submitForm()}
-      />
-      <SectionHeader title={listStrings.color} />
-      <Controller
-        control={control}
-        name="color"
-        render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
-      />
-      {children}
-    </Sheet>
-  );
-}
+import { ListForm } from './ListForm';
 
 function NewListSheet({ onCreated }: { onCreated: (listId: string) => void }): ReactNode {
   const runtime = useRuntime();

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -14,12 +13,11 @@ export function StorageNotice(): ReactNode {
     database.health,
     useShallow((health) => health),
   );
-  const isFocused = useIsFocused();
 
-  // A failed write needs attention at once, also while another screen covers this notice.
+  // The notice can be scrolled out of view, or covered by another screen.
   useEffect(() => {
-    if (hasFailedWrite && !isFocused) showToast(storageStrings.writeFailedToast);
-  }, [hasFailedWrite, isFocused]);
+    if (hasFailedWrite) showToast(storageStrings.writeFailedToast);
+  }, [hasFailedWrite]);
 
   function retryWrites(): void {
     database.flush().catch((error: unknown) => console.warn('The retried write failed', error));

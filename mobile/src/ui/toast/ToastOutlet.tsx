@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Notice } from '../Notice';
-import { contentColumn, spacing } from '../theme';
+import { contentColumn, createThemedStyles, spacing } from '../theme';
 import { hideToast, useToastStore } from './toastStore';
 
 /** Takes its own row in the layout, so it never covers content. */
 export function ToastOutlet(): ReactNode {
+  const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
   if (!toast) return null;
 
@@ -17,11 +18,17 @@ export function ToastOutlet(): ReactNode {
 
   return (
     <View style={styles.outlet}>
-      <Notice message={message} action={action && { label: action.label, onPress: runAction }} />
+      <Notice
+        message={message}
+        action={action && { label: action.label, onPress: runAction }}
+        style={styles.toast}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  outlet: { ...contentColumn, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-});
+const useStyles = createThemedStyles((colors) => ({
+  outlet: { ...contentColumn, paddingVertical: spacing.sm },
+  // The outline distinguishes a toast from a soft card that scrolls behind its row.
+  toast: { borderColor: colors.accent },
+}));
