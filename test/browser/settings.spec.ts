@@ -54,6 +54,16 @@ test('quiet time can be turned off', async ({ page }) => {
   await expect(getRow(page, 'Quiet time')).toHaveAccessibleName('Quiet time, Off');
 });
 
+test('switching quiet time off and on again keeps its times', async ({ page }) => {
+  await getButton(page, 'Settings').click();
+  await getRow(page, 'Quiet time').click();
+  await getRow(page, 'End').click();
+  await fillPicker(page, '08:30');
+  await getSheet(page).getByRole('switch').uncheck();
+  await getSheet(page).getByRole('switch').check();
+  await expect(getRow(page, 'End')).toContainText('8:30');
+});
+
 test('withdrawn consent has to be given again', async ({ page }) => {
   const consentSwitch = page.getByRole('switch', { name: 'Share with Lisa' });
   await getButton(page, 'Settings').click();

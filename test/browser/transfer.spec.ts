@@ -27,7 +27,8 @@ async function previewProject(page) {
 
 async function confirmAndReturnToToday(page) {
   await getButton(page, 'Import 2 tasks').click();
-  await getButton(getSheet(page), 'Done').click();
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
 }
 

@@ -2,7 +2,7 @@ import { GUEST_ACCOUNT_STATUS } from '@dayfern/core/domain/account';
 import { DAY_MS } from '@dayfern/core/domain/time';
 import { CallError } from '@dayfern/core/ports/callable';
 import { getServerStateCache } from '@dayfern/mobile/src/store/account/serverClient';
-import { addCaptureJob } from '@dayfern/mobile/src/store/capture/captureJobs';
+import { addCaptureJob } from '@dayfern/mobile/src/store/capture/captureActions';
 import { getCompanionConsent } from '@dayfern/mobile/src/store/companion/consent';
 import { vi } from 'vitest';
 import { createTestRuntime, TEST_NOW } from './testRuntime';

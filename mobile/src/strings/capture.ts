@@ -55,8 +55,8 @@ export const recordingStrings = {
   formatPosition: (positionSeconds: number, durationSeconds: number): string =>
     `${formatDuration(positionSeconds)} of ${formatDuration(durationSeconds)}`,
   discardConfirmation: {
-    title: 'Discard this recording?',
-    message: 'It has not become tasks yet, and there is no other copy.',
+    title: 'Discard recording?',
+    message: 'There is no other copy of it.',
     confirmLabel: commonStrings.discard,
     declineLabel: 'Keep it',
   },
@@ -79,6 +79,7 @@ export const captureJobStrings = {
   typeMyself: 'Type it myself',
   imagePreview: 'Your image',
   listTitle: 'Captures',
+  formatListLabel: (kind: string, createdAt: string): string => `${kind}, ${createdAt}`,
   formatJobCount: (jobCount: number): string => `${jobCount} captures`,
   formatReadyCount: (readyCount: number): string =>
     readyCount === 0 ? 'Saved on this device' : `${readyCount} ready to review`,

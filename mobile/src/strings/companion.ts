@@ -2,6 +2,7 @@ import { CallError, type CommonErrorCode } from '@dayfern/core/ports/callable';
 import type { CompanionErrorCode } from '@dayfern/core/ports/companion';
 
 const COULD_NOT_ANSWER = 'Lisa could not answer this time. Nothing was lost.';
+const VERY_BUSY = 'Lisa is very busy. Please try again later.';
 
 const ERROR_MESSAGES: Record<string, string> = {
   offline: 'Lisa needs a connection',
@@ -12,12 +13,12 @@ const ERROR_MESSAGES: Record<string, string> = {
   sessionRevoked: 'You are signed out here. Your tasks are still on this device.',
   invalidRequest: COULD_NOT_ANSWER,
   requestTooLarge: 'That is too large to send to Lisa. Nothing was lost.',
-  rateLimited: 'Lisa is very busy. Please try again later.',
+  rateLimited: VERY_BUSY,
   internal: COULD_NOT_ANSWER,
   consentRequired: 'Lisa needs your permission first.',
   plusRequired: 'This is part of Dayfern Plus.',
   dailyLimitReached: 'You have reached today’s limit for this. It resets at midnight.',
-  serviceBusy: 'Lisa is very busy. Please try again later.',
+  serviceBusy: VERY_BUSY,
   modelFailed: COULD_NOT_ANSWER,
   noSpeechFound: 'Lisa could not hear any words in that recording.',
   noTasksFound: 'Lisa found nothing to do in that.',

@@ -75,7 +75,8 @@ export const importStrings = {
 };
 
 export const exportStrings = {
-  title: 'Export a backup',
+  row: 'Export a backup',
+  title: 'Backup',
   introduction: 'One file that Dayfern can import again. Anyone who has it can read it.',
   included: {
     label: 'In the backup',

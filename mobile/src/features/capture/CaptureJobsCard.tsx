@@ -1,5 +1,6 @@
 import type { CaptureJob } from '@dayfern/core/domain/captureJob';
 import { canRetryJob } from '@dayfern/core/logic/capture/jobStatus';
+import { toWallClock } from '@dayfern/core/logic/days';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Mic from 'lucide-react-native/icons/mic';
@@ -10,6 +11,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { getCaptureJobs, listUnfinishedJobs } from '../../store/capture/captureJobs';
 import { retryCaptureJob } from '../../store/capture/processCaptureJob';
+import { useDateFormatter } from '../../store/hooks';
 import { useRuntime } from '../../store/runtime';
 import { captureJobStrings, describeJobStatus } from '../../strings/capture';
 import { commonStrings } from '../../strings/common';
@@ -53,12 +55,20 @@ function JobRow({ job }: { job: CaptureJob }): ReactNode {
 
 function SummaryRow({ jobs }: { jobs: readonly CaptureJob[] }): ReactNode {
   const runtime = useRuntime();
+  const dates = useDateFormatter();
   const readyCount = jobs.filter((job) => job.status === 'review').length;
 
   async function chooseJob(): Promise<void> {
     const jobId = await chooseOption({
       title: captureJobStrings.listTitle,
-      options: jobs.map((job) => ({ ...describeJob(job), result: job.id })),
+      options: jobs.map((job) => ({
+        ...describeJob(job),
+        label: captureJobStrings.formatListLabel(
+          captureJobStrings.kinds[job.kind],
+          dates.formatWallClock(toWallClock(job.createdAt)),
+        ),
+        result: job.id,
+      })),
     });
     if (jobId !== undefined) await openCaptureReview(runtime, jobId);
   }

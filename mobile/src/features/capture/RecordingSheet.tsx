@@ -2,7 +2,7 @@ import type { CaptureDefaults } from '@dayfern/core/domain/captureJob';
 import type { RecorderStatus } from '@dayfern/core/ports/captureServices';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { addCaptureJob } from '../../store/capture/captureJobs';
+import { addCaptureJob } from '../../store/capture/captureActions';
 import { recordVoice } from '../../store/capture/recordVoice';
 import { useRuntime } from '../../store/runtime';
 import { recordingStrings } from '../../strings/capture';

@@ -1,11 +1,8 @@
 import type { CaptureJob } from '@dayfern/core/domain/captureJob';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import {
-  findUnfinishedJob,
-  finishCaptureJob,
-  getCaptureJobs,
-} from '../../store/capture/captureJobs';
+import { finishCaptureJob } from '../../store/capture/captureActions';
+import { findUnfinishedJob, getCaptureJobs } from '../../store/capture/captureJobs';
 import { useRuntime, type Runtime } from '../../store/runtime';
 import { captureJobStrings, recordingStrings } from '../../strings/capture';
 import { commonStrings } from '../../strings/common';

@@ -1,7 +1,8 @@
 import { createCaptureRuntime } from '@dayfern/test/support/captureRuntime';
 import { restartRuntime } from '@dayfern/test/support/testRuntime';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { finishCaptureJob, listUnfinishedJobs } from '../../store/capture/captureJobs';
+import { finishCaptureJob } from '../../store/capture/captureActions';
+import { listUnfinishedJobs } from '../../store/capture/captureJobs';
 import { enqueueSharedText } from '../../store/capture/sharedCaptures';
 import { openCaptureReview } from './openCaptureReview';
 import { startCaptureQueue } from './startCaptureQueue';

@@ -2,6 +2,7 @@ import { previewSuggestedOrder } from '@dayfern/core/logic/order/suggestedOrder'
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useRecords, useToday } from '../../store/hooks';
+import { applySuggestedOrder, fetchOrderSuggestion } from '../../store/order/orderActions';
 import { selectTodayTasks } from '../../store/records/selectors';
 import { useRuntime } from '../../store/runtime';
 import { commonStrings } from '../../strings/common';
@@ -13,7 +14,6 @@ import { useCloseSheet } from '../../ui/sheet/sheetStore';
 import { showUndoToast } from '../../ui/toast/toastStore';
 import { RequestStatus } from '../companion/RequestStatus';
 import { useSheetRequest } from '../companion/useCompanionRequest';
-import { applySuggestedOrder, fetchOrderSuggestion } from './orderActions';
 import { OrderPreview } from './OrderPreview';
 
 export function OrderSheet(): ReactNode {

@@ -43,7 +43,7 @@ export function DataSection(): ReactNode {
         />
         <FormRow
           icon={Share}
-          label={exportStrings.title}
+          label={exportStrings.row}
           onPress={() => openSheet(<ExportSheet />)}
         />
         <ConsentSwitch />

@@ -34,11 +34,14 @@ function QuietTimeSheet(): ReactNode {
   const settings = useSettings();
   // Not derived from the settings, so that the rows stay while the two times are briefly equal.
   const [isOn, setIsOn] = useState(hasQuietTime(settings));
+  // Off is stored as equal times, so the sheet keeps the times that switching on restores.
+  const [settingsBeforeOff, setSettingsBeforeOff] = useState(DEFAULT_SETTINGS);
 
   function switchQuietTime(isNowOn: boolean): void {
-    const { quietStart, quietEnd } = DEFAULT_SETTINGS;
+    const { quietStart, quietEnd } = settingsBeforeOff;
     setIsOn(isNowOn);
-    updateSettings(runtime, { quietStart, quietEnd: isNowOn ? quietEnd : quietStart });
+    if (!isNowOn) setSettingsBeforeOff(settings);
+    updateSettings(runtime, isNowOn ? { quietStart, quietEnd } : { quietEnd: settings.quietStart });
   }
 
   return (

@@ -72,11 +72,7 @@ export function ImportSheet(): ReactNode {
       const { appliedImport } = stage;
       // No control takes the position of the Import button, so a double tap on it does nothing more.
       return (
-        <Sheet
-          title={title}
-          cancelLabel={commonStrings.close}
-          action={{ label: commonStrings.done, onPress: closeSheet }}
-        >
+        <Sheet title={title} cancelLabel={commonStrings.close}>
           <Notice
             icon={Check}
             message={importStrings.formatImported(appliedImport.records.tasks.length)}

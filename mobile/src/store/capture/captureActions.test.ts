@@ -7,7 +7,12 @@ import {
 import { restartRuntime } from '@dayfern/test/support/testRuntime';
 import { afterEach, expect, test, vi } from 'vitest';
 import { addTasks } from '../tasks/taskActions';
-import { editCandidate, enqueuePickedImage, finishSavedJob } from './captureActions';
+import {
+  editCandidate,
+  enqueuePickedImage,
+  finishCaptureJob,
+  finishSavedJob,
+} from './captureActions';
 import { findUnfinishedJob, getCaptureJobs, listUnfinishedJobs } from './captureJobs';
 
 afterEach(() => vi.restoreAllMocks());
@@ -65,4 +70,11 @@ test('a job is kept with its file when its tasks fail to reach storage', async (
 
   expect(listUnfinishedJobs(runtime)).toEqual([job]);
   expect(files.size).toBe(1);
+});
+
+test('finishing a job removes it and its file', async () => {
+  const { runtime, files } = await createCaptureRuntime();
+  await finishCaptureJob(runtime, await addVoiceJob(runtime));
+  expect(await getCaptureJobs(runtime).read()).toEqual([]);
+  expect(files.size).toBe(0);
 });

@@ -7,13 +7,8 @@ import { getCompanionConsent } from '../companion/consent';
 import type { Runtime } from '../runtime';
 import { createBackoffRetry, createSerialJob } from '../scheduling';
 import { getSyncEngine } from '../sync/syncEngine';
-import {
-  deleteOrphanedFiles,
-  getCaptureJobs,
-  listUnfinishedJobs,
-  recoverCaptureJobs,
-  updateCaptureJob,
-} from './captureJobs';
+import { getCaptureJobs, listUnfinishedJobs, updateCaptureJob } from './captureJobs';
+import { deleteOrphanedFiles, recoverCaptureJobs } from './captureRecovery';
 import { processCaptureJob } from './processCaptureJob';
 
 const MAX_RETRY_DELAY_MS = 15_000;

@@ -9,7 +9,8 @@ import {
   VOICE_LIMIT_ACCOUNT,
 } from '@dayfern/test/support/captureRuntime';
 import { expect, test, vi } from 'vitest';
-import { findUnfinishedJob, finishCaptureJob } from './captureJobs';
+import { finishCaptureJob } from './captureActions';
+import { findUnfinishedJob } from './captureJobs';
 import { cancelCaptureJob, processCaptureJob } from './processCaptureJob';
 
 async function queueRecording(options) {

@@ -1,7 +1,8 @@
 import { createCaptureRuntime } from '@dayfern/test/support/captureRuntime';
 import { restartRuntime } from '@dayfern/test/support/testRuntime';
 import { afterEach, expect, test, vi } from 'vitest';
-import { finishCaptureJob, listUnfinishedJobs } from './captureJobs';
+import { finishCaptureJob } from './captureActions';
+import { listUnfinishedJobs } from './captureJobs';
 import { enqueueSharedImage, enqueueSharedText } from './sharedCaptures';
 
 const IMAGE_SHARE = { id: 'share-1', uri: 'screenshot.png' };

@@ -2,7 +2,9 @@ import type { CaptureJobInput } from '@dayfern/core/domain/captureJob';
 import { createCandidateDrafts, parseSharedText } from '@dayfern/core/logic/capture/candidates';
 import { definePerRuntime, type Runtime } from '../runtime';
 import { createSerialRunner } from '../scheduling';
-import { addCaptureJob, listUnfinishedJobs, recoverCaptureJobs } from './captureJobs';
+import { addCaptureJob } from './captureActions';
+import { listUnfinishedJobs } from './captureJobs';
+import { recoverCaptureJobs } from './captureRecovery';
 
 type PreparedShare = { input: CaptureJobInput; temporaryUri?: string };
 

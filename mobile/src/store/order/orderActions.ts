@@ -2,10 +2,10 @@ import type { Task } from '@dayfern/core/domain/task';
 import { permuteOrderValues } from '@dayfern/core/logic/order/suggestedOrder';
 import { resolveSharedIds, toSharedTasks } from '@dayfern/core/logic/sharedTasks';
 import { suggestOrderCallable } from '@dayfern/core/ports/companion';
-import { askCompanion } from '../../store/companion/askCompanion';
-import type { Undo } from '../../store/records/recordStore';
-import { selectTodayTasks } from '../../store/records/selectors';
-import type { Runtime } from '../../store/runtime';
+import { askCompanion } from '../companion/askCompanion';
+import type { Undo } from '../records/recordStore';
+import { selectTodayTasks } from '../records/selectors';
+import type { Runtime } from '../runtime';
 
 type OrderSuggestion = { taskIds: string[]; reason: string };
 

@@ -1,12 +1,9 @@
 import { addVoiceJob, createCaptureRuntime } from '@dayfern/test/support/captureRuntime';
 import { restartRuntime } from '@dayfern/test/support/testRuntime';
 import { afterEach, expect, test, vi } from 'vitest';
-import {
-  finishCaptureJob,
-  getCaptureJobs,
-  listUnfinishedJobs,
-  recoverCaptureJobs,
-} from './captureJobs';
+import { finishCaptureJob } from './captureActions';
+import { listUnfinishedJobs } from './captureJobs';
+import { recoverCaptureJobs } from './captureRecovery';
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -39,13 +36,6 @@ test('the request of a job killed while processing is refunded', async () => {
   await addVoiceJob(runtime, { status: 'processing', requestId: 'request-1' });
   await restartAndRecover(runtime);
   await vi.waitFor(() => expect(backend.handleRefund).toHaveBeenCalledWith(['request-1']));
-});
-
-test('finishing a job removes it and its file', async () => {
-  const { runtime, files } = await createCaptureRuntime();
-  await finishCaptureJob(runtime, await addVoiceJob(runtime));
-  expect(await getCaptureJobs(runtime).read()).toEqual([]);
-  expect(files.size).toBe(0);
 });
 
 test('a file that failed to delete is deleted at the next launch', async () => {

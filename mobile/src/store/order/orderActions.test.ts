@@ -1,8 +1,8 @@
 import { MAX_SHARED_TASK_COUNT } from '@dayfern/core/ports/companion';
 import { createCompanionRuntime } from '@dayfern/test/support/companionRuntime';
 import { beforeEach, expect, test } from 'vitest';
-import { selectTodayTasks } from '../../store/records/selectors';
-import { addTasks, completeTask, deleteTask } from '../../store/tasks/taskActions';
+import { selectTodayTasks } from '../records/selectors';
+import { addTasks, completeTask, deleteTask } from '../tasks/taskActions';
 import { applySuggestedOrder, fetchOrderSuggestion } from './orderActions';
 
 const TODAY = '2027-01-07';
