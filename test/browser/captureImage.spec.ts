@@ -98,3 +98,11 @@ test.describe('a free user’s shared screenshot', () => {
     await expectTaskTitles(app, ['Pay rent']);
   });
 });
+
+test('focus returns to the image button when the upgrade sheet closes', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, 'Capture').click();
+  await getButton(page, 'Choose an image').press('Enter');
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, 'Choose an image')).toBeFocused();
+});

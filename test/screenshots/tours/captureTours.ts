@@ -64,7 +64,7 @@ export async function tourPlus({ page, ...tour }) {
   await tour.closeSheet();
   await recordVoiceNote(page, 1);
   await tour.visitView('recording-offline', 'when you are back online');
-  await tour.visitSheet('Discard', 'discard-recording', 'Discard this recording?');
+  await tour.visitSheet('Discard', 'discard-recording', 'Discard recording?');
   await tour.closeSheet();
   await openReviews(page);
   await tour.openView('Weekly review', 'weekly-review', 'A quiet week');

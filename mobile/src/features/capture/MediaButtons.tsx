@@ -2,7 +2,7 @@ import type { CaptureDefaults } from '@dayfern/core/domain/captureJob';
 import { PLUS_LIMITS } from '@dayfern/core/domain/planLimits';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Mic from 'lucide-react-native/icons/mic';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useHasPlus } from '../../store/plus/useHasPlus';
 import { useRuntime } from '../../store/runtime';
@@ -19,13 +19,12 @@ import { captureMedia, type MediaFailure, type MediaKind } from './captureMedia'
 
 type MediaButtonProps = Action & { icon: IconComponent; hint: string };
 
-function MediaButton({ label, hint, icon, isDisabled, onPress }: MediaButtonProps): ReactNode {
+function MediaButton({ label, hint, icon, onPress }: MediaButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       label={label}
       accessibilityHint={hint}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.button}
     >
@@ -62,14 +61,16 @@ export function MediaButtons({ defaults, onJobAdded }: Props): ReactNode {
   const runtime = useRuntime();
   const styles = useStyles();
   const hints = usePlanHints();
-  const [isBusy, setIsBusy] = useState(false);
+  // Disabling the buttons instead would take away the focus that returns after a sheet closes.
+  const isBusy = useRef(false);
   const [failure, setFailure] = useState<MediaFailure>();
 
   async function startCapture(kind: MediaKind): Promise<void> {
+    if (isBusy.current) return;
+    isBusy.current = true;
     setFailure(undefined);
-    setIsBusy(true);
     const result = await captureMedia(runtime, kind, defaults);
-    setIsBusy(false);
+    isBusy.current = false;
     if (result.status === 'queued') onJobAdded(result.jobId);
     else if (result.status !== 'cancelled') setFailure(result);
   }
@@ -81,14 +82,12 @@ export function MediaButtons({ defaults, onJobAdded }: Props): ReactNode {
           icon={Mic}
           label={captureStrings.record}
           hint={hints.voice}
-          isDisabled={isBusy}
           onPress={() => startCapture('voice')}
         />
         <MediaButton
           icon={ImageIcon}
           label={captureStrings.chooseImage}
           hint={hints.image}
-          isDisabled={isBusy}
           onPress={() => startCapture('image')}
         />
       </View>
