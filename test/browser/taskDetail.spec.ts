@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import {
   addTasks,
   chooseRadio,
+  disableToastTimeout,
   expectTaskTitles,
   fillPicker,
   getButton,
@@ -44,6 +45,12 @@ test('a toast says where an edit has moved the task', async ({ page }) => {
   await expect(page.getByRole('status')).toHaveText('Moved to Tomorrow.');
 });
 
+test('a Day menu left open overnight offers the new days', async ({ page }) => {
+  await getRow(page, 'Day').click();
+  await page.clock.fastForward('24:00:00');
+  await expect(page.getByRole('radio').first()).toHaveAccessibleName('Today, January 8');
+});
+
 test('an empty title is refused', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Title' }).fill('  ');
   await getButton(page, 'Save').click();
@@ -79,6 +86,7 @@ test('a date beyond the week puts the task in Later', async ({ page }) => {
 });
 
 test('Delete in Task detail can be undone', async ({ page }) => {
+  await disableToastTimeout(page);
   await getButton(page, 'Delete task').click();
   await expectTaskTitles(page, []);
   await getButton(page, 'Undo').click();

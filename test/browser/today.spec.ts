@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import {
   addTasks,
+  disableToastTimeout,
   expectTaskTitles,
   getButton,
   getRow,
@@ -68,6 +69,7 @@ test('a completed task moves into the collapsed Done group', async ({ page }) =>
 });
 
 test('acceptance 2: Undo returns a swiped task to its original position', async ({ page }) => {
+  await disableToastTimeout(page);
   await addTasks(page, 'Alpha', 'Beta', 'Gamma');
   await swipeLeft(page, getRow(page, 'Beta'));
   await expectTaskTitles(page, ['Alpha', 'Gamma']);
@@ -76,6 +78,7 @@ test('acceptance 2: Undo returns a swiped task to its original position', async 
 });
 
 test('several deletes share one Undo', async ({ page }) => {
+  await disableToastTimeout(page);
   await addTasks(page, 'Alpha', 'Beta', 'Gamma');
   await swipeLeft(page, getRow(page, 'Gamma'));
   await swipeLeft(page, getRow(page, 'Alpha'));

@@ -1,26 +1,17 @@
 import type { DayString, TimeString } from '@dayfern/core/domain/time';
-import { listWeekDays, toDayString, toLocalDate, toTimeString } from '@dayfern/core/logic/days';
-import { getRuntimeDateFormatter } from '../../store/dateFormatter';
+import { toDayString, toLocalDate, toTimeString } from '@dayfern/core/logic/days';
 import type { Runtime } from '../../store/runtime';
 import { findTask } from '../../store/tasks/taskActions';
 import { scheduleStrings, taskStrings } from '../../strings/task';
-import { chooseOption, type Option } from '../../ui/sheet/chooseOption';
+import { chooseOption } from '../../ui/sheet/chooseOption';
 import { moveTaskWithUndo } from '../task/taskFeedback';
+import { chooseWeekDay } from './chooseWeekDay';
 
 const OPEN_PICKER = 'openPicker';
 
 const DEFAULT_TIME = '09:00';
 // A day without a daylight saving transition, so that the picker can represent every time.
 const TIME_PICKER_DAY = '2024-01-15';
-
-function listWeekOptions(runtime: Runtime): Option<DayString>[] {
-  const dates = getRuntimeDateFormatter(runtime);
-  return listWeekDays(runtime.clock.state.getState().today).map((day) => ({
-    result: day,
-    label: dates.formatRelativeDay(day),
-    value: dates.formatDay(day, 'dayAndMonth'),
-  }));
-}
 
 export async function pickDay(
   runtime: Runtime,
@@ -50,11 +41,10 @@ export async function chooseDay(
   runtime: Runtime,
   currentDay: DayString | null,
 ): Promise<DayString | null | undefined> {
-  const choice = await chooseOption<DayString | null>({
+  const choice = await chooseWeekDay({
     title: scheduleStrings.day,
     selected: currentDay,
-    options: [
-      ...listWeekOptions(runtime),
+    otherOptions: [
       { result: OPEN_PICKER, label: scheduleStrings.chooseDate },
       { result: null, label: scheduleStrings.noDay },
     ],
@@ -82,10 +72,9 @@ export async function chooseTime(
 
 export async function openMoveToDayMenu(runtime: Runtime, taskId: string): Promise<void> {
   const selected = findTask(runtime, taskId)?.dueDate ?? undefined;
-  const day = await chooseOption({
+  const day = await chooseWeekDay({
     title: taskStrings.moveToDay,
-    options: listWeekOptions(runtime),
     selected,
   });
-  if (day !== undefined && day !== selected) moveTaskWithUndo(runtime, taskId, day);
+  if (day && day !== selected) moveTaskWithUndo(runtime, taskId, day);
 }

@@ -21,6 +21,7 @@ import { DayStrip } from './DayStrip';
 import { DragPreview } from './DragPreview';
 
 const COLUMN_GAP = spacing.sm;
+const TABLET_COLUMN_COUNT = 3;
 
 function WeekBoard({ onAdd }: { onAdd: (day: DayString) => void }): ReactNode {
   const days = listWeekDays(useToday());
@@ -29,13 +30,16 @@ function WeekBoard({ onAdd }: { onAdd: (day: DayString) => void }): ReactNode {
   const scrollRef = useRef<FlatList<DayString>>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
 
+  // On a tablet, the first columns line up with the content column.
+  const gutter = spacing.lg + Math.max(0, windowWidth - sizes.maxContentWidth) / 2;
+  const fittedWidth = (windowWidth - 2 * gutter + COLUMN_GAP) / TABLET_COLUMN_COUNT - COLUMN_GAP;
   // Columns widen with the system text size, so that words are not broken.
   const columnWidth = Math.min(
-    sizes.weekColumn * Math.max(1, fontScale),
+    Math.max(fittedWidth, sizes.weekColumn * Math.max(1, fontScale)),
     windowWidth - 2 * spacing.xl,
   );
   // The scroll range is divided evenly among the days, so that the last days can be selected too.
-  const contentWidth = days.length * (columnWidth + COLUMN_GAP) - COLUMN_GAP + 2 * spacing.lg;
+  const contentWidth = days.length * (columnWidth + COLUMN_GAP) - COLUMN_GAP + 2 * gutter;
   const scrollPerDay = Math.max(1, contentWidth - windowWidth) / (days.length - 1);
 
   function selectScrolledDay({ contentOffset }: NativeScrollEvent): void {
@@ -58,7 +62,7 @@ function WeekBoard({ onAdd }: { onAdd: (day: DayString) => void }): ReactNode {
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => selectScrolledDay(nativeEvent)}
-        contentContainerStyle={styles.columns}
+        contentContainerStyle={[styles.columns, { paddingHorizontal: gutter }]}
         data={days}
         keyExtractor={(day) => day}
         renderItem={({ item }) => <DayColumn day={item} width={columnWidth} onAdd={onAdd} />}
@@ -101,5 +105,5 @@ export function WeekScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  columns: { gap: COLUMN_GAP, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  columns: { gap: COLUMN_GAP, paddingBottom: spacing.md },
 });

@@ -12,7 +12,7 @@ type Choice<Result> = {
   selected?: Result;
 };
 
-function OptionSheet<Result>({
+export function OptionSheet<Result>({
   title,
   options,
   selected,

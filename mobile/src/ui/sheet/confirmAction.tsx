@@ -9,7 +9,7 @@ type Confirmation = {
   title: string;
   message: string;
   confirmLabel: string;
-  declineLabel?: string;
+  declineLabel: string;
   isDestructive?: boolean;
 };
 
@@ -33,9 +33,7 @@ function ConfirmationSheet({
       title={title}
       footer={
         <>
-          {declineLabel !== undefined && (
-            <Button variant="secondary" label={declineLabel} onPress={closeSheet} />
-          )}
+          <Button variant="secondary" label={declineLabel} onPress={closeSheet} />
           <Button
             variant={isDestructive ? 'destructive' : 'primary'}
             label={confirmLabel}
