@@ -17,9 +17,9 @@ export const plusStrings = {
     memory: 'Lisa’s memory is part of Plus.',
   },
   benefits: {
-    image: 'Tasks from screenshots and photos',
+    image: 'Tasks from screenshots',
     voice: 'Voice notes up to five minutes',
-    memory: 'A Lisa who remembers, if you like',
+    memory: 'A Lisa who remembers',
     weeklyReview: 'Weekly reviews',
     limits: 'Far higher daily limits',
   },

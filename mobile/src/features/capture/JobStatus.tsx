@@ -7,7 +7,7 @@ import {
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, type ReactNode } from 'react';
-import { cancelCaptureJob, retryCaptureJob } from '../../store/capture/processCaptureJob';
+import { cancelCaptureJob, retryCaptureJob } from '../../store/capture/captureActions';
 import { useHasPlus } from '../../store/plus/useHasPlus';
 import { useRuntime } from '../../store/runtime';
 import { captureJobStrings, describeJobStatus } from '../../strings/capture';

@@ -80,3 +80,12 @@ export async function finishSavedJob(runtime: Runtime, jobId: string): Promise<v
     console.warn(`Failed to store the tasks of capture job ${jobId}`, error);
   }
 }
+
+/** Stops waiting for the reply. The job keeps its file and can be retried. */
+export function cancelCaptureJob(runtime: Runtime, jobId: string): Promise<void> {
+  return updateCaptureJob(runtime, jobId, { status: 'failed', error: 'cancelled' });
+}
+
+export function retryCaptureJob(runtime: Runtime, jobId: string): Promise<void> {
+  return updateCaptureJob(runtime, jobId, { status: 'queued', error: null, uploadCount: 0 });
+}

@@ -10,9 +10,9 @@ import {
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { getCompanionConsent } from '../companion/consent';
 import { getSyncEngine } from '../sync/syncEngine';
+import { cancelCaptureJob, finishCaptureJob, retryCaptureJob } from './captureActions';
 import { listUnfinishedJobs } from './captureJobs';
 import { startCaptureWorker } from './captureWorker';
-import { retryCaptureJob } from './processCaptureJob';
 import { enqueueSharedImage } from './sharedCaptures';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -115,6 +115,22 @@ test('a failed job does not block the next one', async () => {
   await addVoiceJob(runtime);
   await addVoiceJob(runtime);
   await expectJobsAfter(0, runtime, [{ status: 'failed' }, { status: 'review' }]);
+});
+
+test.each([
+  ['cancelled', cancelCaptureJob],
+  ['discarded', finishCaptureJob],
+])('a job %s during an unanswered request does not block the next one', async (_name, stopJob) => {
+  const { runtime, backend } = await startWorker();
+  backend.handleRequest.mockReturnValueOnce(new Promise(() => undefined));
+  const firstJobId = await addVoiceJob(runtime);
+  await addVoiceJob(runtime);
+  await expectJobsAfter(0, runtime, [{ status: 'processing' }, { status: 'queued' }]);
+
+  await stopJob(runtime, firstJobId);
+  await vi.advanceTimersByTimeAsync(0);
+
+  expect(listUnfinishedJobs(runtime).at(-1).status).toBe('review');
 });
 
 test('erasing the database deletes the files', async () => {

@@ -9,9 +9,9 @@ import {
   VOICE_LIMIT_ACCOUNT,
 } from '@dayfern/test/support/captureRuntime';
 import { expect, test, vi } from 'vitest';
-import { finishCaptureJob } from './captureActions';
+import { cancelCaptureJob, finishCaptureJob } from './captureActions';
 import { findUnfinishedJob } from './captureJobs';
-import { cancelCaptureJob, processCaptureJob } from './processCaptureJob';
+import { processCaptureJob } from './processCaptureJob';
 
 async function queueRecording(options) {
   const { runtime, backend, files } = await createCaptureRuntime(options);

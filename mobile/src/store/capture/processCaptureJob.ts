@@ -15,12 +15,14 @@ import { requireAllowance } from '../companion/allowance';
 import { askCompanion } from '../companion/askCompanion';
 import { requireConnection } from '../companion/connection';
 import { getCompanionConsent, requireConsent } from '../companion/consent';
-import { definePerRuntime, type Runtime } from '../runtime';
-import { findUnfinishedJob, updateCaptureJob } from './captureJobs';
+import type { Runtime } from '../runtime';
+import { findUnfinishedJob, getCaptureJobs, updateCaptureJob } from './captureJobs';
 
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 
-const getAbortControllers = definePerRuntime(() => new Map<string, AbortController>());
+function waitForAbort(signal: AbortSignal): Promise<null> {
+  return new Promise((resolve) => signal.addEventListener('abort', () => resolve(null)));
+}
 
 /** Checks the plan, the connection and consent, in that order, without showing anything. */
 async function requireAccess(runtime: Runtime, job: CaptureJob): Promise<void> {
@@ -64,8 +66,7 @@ async function attemptUpload(
   let { uploadCount } = job;
   try {
     await requireAccess(runtime, job);
-    // The job may have been discarded during the checks.
-    if (!findUnfinishedJob(runtime, job.id)) return {};
+    if (signal.aborted) return {};
 
     const requestId = runtime.services.device.createUuid();
     uploadCount += 1;
@@ -82,24 +83,23 @@ async function attemptUpload(
   }
 }
 
-/** Moves a queued job to review or failed, or records why it is still queued. */
+/**
+ * Moves a queued job to review or failed, or records why it is still queued. Resolves at once if the
+ * job is cancelled or discarded meanwhile, so that its request does not block the queue.
+ */
 export async function processCaptureJob(runtime: Runtime, jobId: string): Promise<void> {
   const job = findUnfinishedJob(runtime, jobId);
   if (job?.status !== 'queued') return;
 
   const controller = new AbortController();
-  getAbortControllers(runtime).set(jobId, controller);
-  const changes = await attemptUpload(runtime, job, controller.signal);
-  getAbortControllers(runtime).delete(jobId);
-  if (!controller.signal.aborted) await updateCaptureJob(runtime, jobId, changes);
-}
-
-/** Stops waiting for the reply. The job keeps its file and can be retried. */
-export function cancelCaptureJob(runtime: Runtime, jobId: string): Promise<void> {
-  getAbortControllers(runtime).get(jobId)?.abort();
-  return updateCaptureJob(runtime, jobId, { status: 'failed', error: 'cancelled' });
-}
-
-export function retryCaptureJob(runtime: Runtime, jobId: string): Promise<void> {
-  return updateCaptureJob(runtime, jobId, { status: 'queued', error: null, uploadCount: 0 });
+  const unsubscribe = getCaptureJobs(runtime).state.subscribe(() => {
+    const currentJob = findUnfinishedJob(runtime, jobId);
+    if (!currentJob || currentJob.status === 'failed') controller.abort();
+  });
+  const changes = await Promise.race([
+    waitForAbort(controller.signal),
+    attemptUpload(runtime, job, controller.signal),
+  ]);
+  unsubscribe();
+  if (changes) await updateCaptureJob(runtime, jobId, changes);
 }
