@@ -30,13 +30,16 @@ async function findViolations(runOnly) {
 }
 
 function createAuditDriver(page) {
+  const audits = Object.entries(RULES_BY_SCHEME);
   return createTourDriver(page, async (viewName) => {
-    for (const [colorScheme, rules] of Object.entries(RULES_BY_SCHEME)) {
+    for (const [colorScheme, rules] of audits) {
       await page.emulateMedia({ colorScheme });
       await waitForPaint(page);
       const violations = await page.evaluate(findViolations, rules);
       expect.soft(violations, `${viewName}, ${colorScheme}`).toEqual([]);
     }
+    // A change of scheme renders the whole app, so the next view starts in the current one.
+    audits.reverse();
   });
 }
 

@@ -3,6 +3,7 @@ import {
   addTasks,
   chooseRadio,
   createList,
+  disableToastTimeout,
   expectTaskTitles,
   getButton,
   getRow,
@@ -31,6 +32,7 @@ test('acceptance 7: the tasks of a deleted list appear in the Inbox', async ({ p
 });
 
 test('Undo restores a deleted list with its tasks', async ({ page }) => {
+  await disableToastTimeout(page);
   await deleteListWithThreeTasks(page);
   await getButton(page, 'Undo').click();
   await expect(getButton(page, 'Errands, 3')).toBeVisible();

@@ -86,7 +86,13 @@ const CROWDED_TASK_FIELDS = [
 export const CROWDED_DATA = {
   lists: [...TYPICAL_DATA.lists, 'Things to sort out before the house move', 'קניות', '🌿 Garden'],
   tasks: [
-    ...TYPICAL_DATA.tasks.slice(1, 2),
+    {
+      title: `Send the quarterly report, ${LONG_TITLE}`.slice(0, 200),
+      notes: EDGE_CASE_TITLES.toReversed().join('\n'),
+      dueDate: TODAY,
+      steps: createSteps(...EDGE_CASE_TITLES),
+      listIndex: 4,
+    },
     ...CROWDED_TASK_FIELDS.flatMap((fields) =>
       EDGE_CASE_TITLES.map((title) => ({ title, ...fields })),
     ),

@@ -33,7 +33,7 @@ function createScreenshotDriver(page, dataName) {
     }
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
-      await subject.scrollIntoViewIfNeeded();
+      await subject.evaluate((element) => element.scrollIntoViewIfNeeded());
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
         await saveScreenshot(`${viewport.width}-${colorScheme}`, viewName);

@@ -50,6 +50,7 @@ export function createTourDriver(page, inspectView) {
     closeSheet,
     openView,
     fillField: (name, text) => topLayer.getByRole('textbox', { name, exact: true }).fill(text),
+    suspendRequests: (url) => page.route(url, () => {}),
     disconnectServer: () =>
       page.route(isFunctionUrl, (route) => route.abort('internetdisconnected')),
     waitForSheetsToClose: () => expect(getSheet(page)).toBeHidden(),

@@ -56,7 +56,12 @@
   color: inherit;
   font: inherit;
 }
-.workbench button {
+.workbench input[type='file'] {
+  padding: 0;
+  background: none;
+}
+.workbench button,
+.workbench ::file-selector-button {
   color: light-dark(#35694f, #8ccba6);
   font-weight: 600;
   cursor: pointer;

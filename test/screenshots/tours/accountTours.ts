@@ -97,7 +97,7 @@ export async function tourAccountNotices({ page, ...tour }) {
   await tour.visitSheet('Erase this device', 'erase-device', 'Erase this device?');
 
   // The later route takes precedence, so the first batch is committed and the second stays pending.
-  await page.route(COMMIT_URL, () => {});
+  await tour.suspendRequests(COMMIT_URL);
   await page.route(COMMIT_URL, (route) => route.continue(), { times: 1 });
   const email = createUniqueEmail();
   await requestSignInCode(page, email);

@@ -57,8 +57,13 @@ export async function tourPlus({ page, ...tour }) {
   await tour.visitSheet('Dayfern Plus', 'plus-active', 'You have Plus.');
   await tour.pressButton('Back');
 
-  await tour.disconnectServer();
+  const upload = new Promise((resolve) => page.route('**/companion-extractFromImage', resolve));
   await pickImage(page, await renderScreenshot('note', ['call dentist, pay rent']));
+  await tour.openView('Allow', 'capture-thinking', 'Lisa is thinking');
+
+  const uploadRoute = await upload;
+  await tour.disconnectServer();
+  await uploadRoute.abort('internetdisconnected');
   await tour.visitView('capture-offline', 'when you are back online');
   await tour.visitSheet('Type it myself', 'type-it-myself', 'Save tasks');
   await tour.closeSheet();

@@ -40,8 +40,7 @@ export async function tourRequestStates({ page, ...tour }) {
   await openApp(page, { time: THURSDAY_EVENING });
   await tour.visitView('reminder-offer', 'Reminders are silent');
 
-  // A handler that does nothing leaves the request pending.
-  await page.route('**/companion-{suggestOrder,chat}', () => {});
+  await tour.suspendRequests('**/companion-{suggestOrder,chat}');
   await tour.pressButton('Suggest order');
   await grantConsent(page);
   await tour.visitView('order-thinking', 'Lisa is thinking');

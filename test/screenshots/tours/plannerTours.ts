@@ -1,6 +1,7 @@
 import {
   addTasks,
   chooseRadio,
+  disableToastTimeout,
   fillPicker,
   getTaskRing,
   openApp,
@@ -57,6 +58,7 @@ export async function tourTaskDetail({ page, ...tour }) {
   await tour.fillField('Title', '');
   await tour.openView('Save', 'task-error', 'Give the task a title.');
   await tour.visitSheet('Cancel', 'discard-changes', 'Keep editing');
+  await disableToastTimeout(page);
   await tour.pressButton('Delete task');
   await tour.waitForSheetsToClose();
   await tour.fillField('Add a task', 'Bins out every Tue 7pm');

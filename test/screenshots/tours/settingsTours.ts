@@ -11,13 +11,23 @@ function suspendFileReads() {
   File.prototype.arrayBuffer = () => new Promise(() => {});
 }
 
+/** Runs in the page. */
+function denyNotifications() {
+  localStorage.setItem('dayfern-dev/notifications', JSON.stringify({ permission: 'denied' }));
+}
+
 export async function tourSettings({ page, ...tour }) {
+  await page.addInitScript(denyNotifications);
   await openApp(page);
   await tour.openView('Settings', 'settings', 'Guest on this device');
+  await page.getByRole('switch', { name: 'Proactive reminders' }).click();
+  await tour.visitView('settings-notifications-off', 'appear only in the app');
+  await tour.visitView('settings-data', 'Delete account');
   await page.getByRole('switch', { name: 'Memory' }).click();
   await tour.visitScreen('What Lisa remembers', 'memory-off', 'Memory is off.');
   await tour.visitSheet('Quiet time', 'quiet-time', 'Lisa stays silent');
   await tour.visitScreen('Privacy', 'privacy', 'Your tasks are yours.');
+  await tour.visitSheet('Export a backup', 'export', 'Save or share');
 
   await tour.openView('Import tasks', 'import', 'Choose a file');
   await chooseImportFile(page, 'Budget.csv', 'Month,Total\nJanuary,120');
@@ -25,6 +35,10 @@ export async function tourSettings({ page, ...tour }) {
   await chooseImportFile(page, 'Home.csv', TODOIST_PROJECT);
   await tour.visitView('import-preview', 'Open tasks');
   await tour.visitSheet('Import 2 tasks', 'import-result', '2 tasks imported.');
+  await tour.pressButton('Import tasks');
+  await chooseImportFile(page, 'Home.csv', TODOIST_PROJECT);
+  await tour.visitView('import-nothing-new', 'Everything in this file is already here.');
+  await tour.closeSheet();
   await page.evaluate(suspendFileReads);
   await tour.pressButton('Import tasks');
   await chooseImportFile(page, 'Home.csv', TODOIST_PROJECT);
