@@ -1,5 +1,5 @@
 import type { Task } from '@dayfern/core/domain/task';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecords } from '../../store/hooks';
 import { selectTask } from '../../store/records/selectors';
@@ -25,8 +25,6 @@ export function TaskCard({ taskId, implied, renderTrailing }: TaskCardProps): Re
   const runtime = useRuntime();
   const task = useRecords((state) => selectTask(state, taskId));
   const completingTask = useCompletingTask(taskId);
-  // Deferred, so that the ring fills without waiting for the animation to mount.
-  const showsFern = useDeferredValue(completingTask !== undefined);
   if (!task) return null;
 
   const isDone = task.completedAt !== null;
@@ -39,7 +37,7 @@ export function TaskCard({ taskId, implied, renderTrailing }: TaskCardProps): Re
       />
       <TaskBody task={completingTask ?? task} implied={implied} />
       {renderTrailing?.(task)}
-      {showsFern && isDone && <CompletionFern />}
+      {completingTask && isDone && <CompletionFern />}
     </Card>
   );
 }
