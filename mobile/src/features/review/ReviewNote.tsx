@@ -8,7 +8,12 @@ import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { useRecords } from '../../store/hooks';
 import { useHasPlus } from '../../store/plus/useHasPlus';
-import { generateReviewNote, saveEditedNote, selectReview } from '../../store/review/reviewNotes';
+import {
+  generateReviewNote,
+  hasEditedNote,
+  saveEditedNote,
+  selectReview,
+} from '../../store/review/reviewNotes';
 import { useRuntime, type Runtime } from '../../store/runtime';
 import { reviewNoteStrings } from '../../strings/review';
 import { Card } from '../../ui/Card';
@@ -56,7 +61,7 @@ export function ReviewNote({
   const noteText = review?.noteText ?? '';
   const hasNote = noteText !== '';
   // On the free plan, asking again after midnight would spend the use of the coming evening.
-  const offersLisa = canAskLisa && !review?.edited && (!hasNote || isPlus);
+  const offersLisa = canAskLisa && !hasEditedNote(review) && (!hasNote || isPlus);
 
   return (
     <>
@@ -81,7 +86,7 @@ export function ReviewNote({
           />
         </PillRow>
       </Card>
-      {!review?.edited && <RequestStatus request={request} />}
+      {!hasEditedNote(review) && <RequestStatus request={request} />}
     </>
   );
 }

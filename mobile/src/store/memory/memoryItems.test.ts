@@ -23,6 +23,12 @@ describe('addMemoryItem', () => {
     expect(listTexts()).toEqual(['Walks at noon.', 'Prefers mornings.']);
   });
 
+  it('keeps one item for the same text', () => {
+    addMemoryItem(runtime, ITEM);
+    addMemoryItem(runtime, { ...ITEM, id: 'item2' });
+    expect(listTexts()).toEqual(['Prefers mornings.']);
+  });
+
   it('saves nothing while memory is off', () => {
     updateSettings(runtime, { memoryOn: false });
     addMemoryItem(runtime, ITEM);

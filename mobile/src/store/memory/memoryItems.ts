@@ -17,13 +17,15 @@ export function selectMemoryItems(state: RecordState): readonly MemoryItem[] {
   return getActiveItems(state.memory);
 }
 
-/** Saves nothing while memory is off, or if `id` already exists. */
+/** Saves nothing while memory is off, or if `id` or `text` already exists. */
 export function addMemoryItem(
   { records, services: { device } }: Runtime,
   { id, text, source }: Pick<MemoryItem, 'id' | 'text' | 'source'>,
 ): void {
   const state = records.state.getState();
-  if (!selectSettings(state).memoryOn || state.memory.has(id)) return;
+  const isDuplicate =
+    state.memory.has(id) || selectMemoryItems(state).some((item) => item.text === text);
+  if (!selectSettings(state).memoryOn || isDuplicate) return;
   records.save({
     memory: [{ ...createUnsavedRecord(id, device.getNow()), text, source, deleted: false }],
   });

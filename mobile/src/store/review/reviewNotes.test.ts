@@ -56,6 +56,12 @@ test('a note edited while Lisa was thinking is kept', async () => {
   expect(getReview()).toMatchObject({ noteText: 'Edited', edited: true });
 });
 
+test('Lisa can write a note that the user has emptied', async () => {
+  saveEditedNote(runtime, PERIOD, '');
+  await generateNote();
+  expect(getReview().noteText).toBe('Generated');
+});
+
 test('a cancelled request saves nothing', async () => {
   await generateNote(AbortSignal.abort());
   expect(getReview()).toBeUndefined();

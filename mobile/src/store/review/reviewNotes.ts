@@ -18,6 +18,11 @@ export function selectReview(state: RecordState, period: ReviewPeriod): Review |
   return state.reviews.get(getReviewId(period));
 }
 
+/** A note that the user has emptied has no text left to protect. */
+export function hasEditedNote(review: Review | undefined): boolean {
+  return review !== undefined && review.edited && review.noteText !== '';
+}
+
 /** The reviews that have a note, latest period first. */
 export function selectWrittenReviews(state: RecordState): Review[] {
   return [...state.reviews.values()]
@@ -63,6 +68,7 @@ export async function generateReviewNote(
 
   const { noteText } = await askCompanion(runtime, generateReviewCallable, fields, signal);
 
-  if (signal.aborted || selectReview(runtime.records.state.getState(), period)?.edited) return;
+  if (signal.aborted || hasEditedNote(selectReview(runtime.records.state.getState(), period)))
+    return;
   saveReview(runtime, period, { noteText, generatedAt: runtime.services.device.getNow() });
 }
