@@ -28,3 +28,11 @@ test('the action of a long notice is below its message', async ({ page }) => {
 
   expect(actionBox.y).toBeGreaterThan(messageBox.y + messageBox.height);
 });
+
+test('the upgrade sheet shows Buy without scrolling', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, 'Capture').click();
+  await getButton(page, 'Choose an image').click();
+
+  await expect(getButton(page, 'Buy')).toBeInViewport({ ratio: 1 });
+});
