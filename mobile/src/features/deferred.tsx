@@ -1,6 +1,7 @@
 import { memoizeAsync } from '@dayfern/core/logic/memoize';
 import {
   createElement,
+  memo,
   startTransition,
   useEffect,
   useState,
@@ -45,9 +46,9 @@ export function createDeferredComponent<Props extends object = object>(
   selectComponent: (modules: DeferredModules) => ComponentType<Props>,
   Fallback?: ComponentType<NoInfer<Props>>,
 ): ComponentType<Props> {
-  return function DeferredComponent(props: Props): ReactNode {
+  return memo(function DeferredComponent(props: Props): ReactNode {
     const modules = useModulesInTransition();
     const component = modules ? selectComponent(modules) : Fallback;
     return component ? createElement(component, props) : null;
-  };
+  });
 }

@@ -26,6 +26,7 @@ export const sizes = {
   multilineField: 96,
   rowLabel: 96,
   weekColumn: 168,
+  taskOptions: 530,
   maxContentWidth: 680,
 };
 

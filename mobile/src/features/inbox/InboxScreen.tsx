@@ -1,6 +1,5 @@
 import type { Task } from '@dayfern/core/domain/task';
 import { isInInbox } from '@dayfern/core/logic/tasks/views';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement, ReactNode } from 'react';
 import { useRuntime } from '../../store/runtime';
 import { commonStrings } from '../../strings/common';
@@ -12,6 +11,7 @@ import { QuickAddBar } from '../quickAdd/QuickAddBar';
 import { useScrollToAddedTask } from '../quickAdd/useScrollToAddedTask';
 import { SearchButton } from '../search/SearchButton';
 import { useOpenTaskIds } from '../task/displayedTasks';
+import { MenuIcon } from '../task/rowIcons';
 import { TaskFlatList } from '../task/TaskFlatList';
 import { TaskRow } from '../task/TaskRow';
 import { openInboxMenu } from './openInboxMenu';
@@ -20,7 +20,7 @@ function MenuButton({ task }: { task: Task }): ReactNode {
   const runtime = useRuntime();
   return (
     <IconButton
-      icon={Ellipsis}
+      icon={MenuIcon}
       label={taskStrings.formatMoveLabel(task.title)}
       onPress={() => openInboxMenu(runtime, task)}
     />

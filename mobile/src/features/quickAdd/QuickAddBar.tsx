@@ -4,7 +4,7 @@ import type { QuickAddField } from '@dayfern/core/logic/quickAdd/parseQuickAdd';
 import { isWithinLength } from '@dayfern/core/logic/textLength';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { useRuntime } from '../../store/runtime';
 import { addTasks } from '../../store/tasks/taskActions';
@@ -25,7 +25,7 @@ type Props = {
   onAddedHere?: () => void;
 };
 
-export function QuickAddBar({
+export const QuickAddBar = memo(function QuickAddBar({
   dueDate = null,
   listId = null,
   placeholder = quickAddStrings.field,
@@ -101,4 +101,4 @@ export function QuickAddBar({
       />
     </View>
   );
-}
+});

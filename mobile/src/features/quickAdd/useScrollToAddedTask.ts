@@ -1,4 +1,4 @@
-import { useRef, type RefObject } from 'react';
+import { useCallback, useRef, type RefObject } from 'react';
 import { AccessibilityInfo, type FlatList } from 'react-native';
 import type { TaskListItem } from '../task/TaskFlatList';
 
@@ -15,9 +15,9 @@ export function useScrollToAddedTask(): ScrollToAddedTask {
   const ref = useRef<FlatList<TaskListItem>>(null);
   const isScrollPending = useRef(false);
 
-  function requestScroll(): void {
+  const requestScroll = useCallback(() => {
     isScrollPending.current = true;
-  }
+  }, []);
 
   function onContentSizeChange(_width: number, height: number): void {
     if (!isScrollPending.current) return;

@@ -17,6 +17,7 @@ import { TaskRow } from '../task/TaskRow';
 
 /** A keystroke stops scanning after one page, however many tasks match. */
 const PAGE_SIZE = 20;
+const ITEM_COUNT_ABOVE_KEYBOARD = 6;
 
 function MatchExcerpt({ taskId, query }: { taskId: string; query: string }): ReactNode {
   const task = useRecords((state) => selectTask(state, taskId));
@@ -73,6 +74,7 @@ export const SearchResults = memo(function SearchResults({ query }: { query: str
         </>
       )}
       emptyMessage={getEmptyMessage(query, isHistoryLoaded)}
+      initialNumToRender={ITEM_COUNT_ABOVE_KEYBOARD}
       onEndReached={loadNextPage}
       onEndReachedThreshold={0.5}
       onScrollBeginDrag={Keyboard.dismiss}

@@ -1,9 +1,9 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { taskStrings } from '../../strings/task';
 import { IconButton } from '../../ui/IconButton';
+import { GripIcon } from './rowIcons';
 
 type Props = {
   taskTitle: string;
@@ -17,7 +17,7 @@ export function DragHandle({ taskTitle, gesture, onPress }: Props): ReactNode {
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.handle}>
         <IconButton
-          icon={GripVertical}
+          icon={GripIcon}
           label={taskStrings.formatMoveLabel(taskTitle)}
           onPress={onPress}
         />

@@ -61,7 +61,7 @@ export function TaskFlatList({
       CellRendererComponent={TaskListCell}
       ListEmptyComponent={emptyMessage === undefined ? null : <EmptyState message={emptyMessage} />}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={taskListStyles.content}
       {...props}

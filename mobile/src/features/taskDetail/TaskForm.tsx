@@ -6,37 +6,26 @@ import {
   type TaskDraft,
 } from '@dayfern/core/logic/tasks/taskDraft';
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import Flag from 'lucide-react-native/icons/flag';
-import { useState, type ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../store/hooks';
 import { useRuntime } from '../../store/runtime';
 import { editTasks, findTask } from '../../store/tasks/taskActions';
 import { commonStrings } from '../../strings/common';
-import { taskDetailStrings, taskStrings } from '../../strings/task';
-import { Button } from '../../ui/Button';
+import { taskDetailStrings } from '../../strings/task';
 import { Card } from '../../ui/Card';
-import { PillRadioGroup } from '../../ui/Pill';
-import { SectionHeader } from '../../ui/SectionHeader';
 import { useGuardedClose } from '../../ui/sheet/confirmAction';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCloseSheet } from '../../ui/sheet/sheetStore';
 import { TextField } from '../../ui/TextField';
-import { spacing, typography } from '../../ui/theme';
+import { sizes, spacing, typography } from '../../ui/theme';
 import { showUndoToast } from '../../ui/toast/toastStore';
 import { useTextFieldProps } from '../../ui/useTextFieldProps';
 import { WrappingTextField } from '../../ui/WrappingTextField';
 import { deleteTaskWithUndo, describeTaskLocation, showToastIfMoved } from '../task/taskFeedback';
-import { ScheduleCard } from './ScheduleCard';
-import { StepsSection } from './StepsSection';
 import { taskDraftSchema } from './taskDraftSchema';
-
-const PRIORITY_OPTIONS = [
-  { value: 'none', label: taskStrings.priorities.none },
-  { value: 'low', label: taskStrings.priorities.low },
-  { value: 'high', label: taskStrings.priorities.high, icon: Flag },
-];
+import { TaskOptions } from './TaskOptions';
 
 export function TaskForm({ task }: { task: Task }): ReactNode {
   const runtime = useRuntime();
@@ -51,7 +40,8 @@ export function TaskForm({ task }: { task: Task }): ReactNode {
   const titleField = useTextFieldProps(control, 'title');
   const notesField = useTextFieldProps(control, 'notes');
   const cancelEditing = useGuardedClose(formState.isDirty);
-  const { repeat } = useWatch({ control, name: 'schedule' });
+  // The sheet starts to slide in with its top part, while React renders the rest.
+  const showsOptions = useDeferredValue(true, false);
 
   function saveTask(draft: TaskDraft): void {
     editTasks(runtime, [task.id], (current, now) =>
@@ -94,31 +84,23 @@ export function TaskForm({ task }: { task: Task }): ReactNode {
           style={styles.notes}
         />
       </Card>
-      <ScheduleCard control={control} />
-      <SectionHeader title={taskDetailStrings.priority} />
-      <Controller
-        control={control}
-        name="priority"
-        render={({ field }) => (
-          <PillRadioGroup
-            label={taskDetailStrings.priority}
-            options={PRIORITY_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <StepsSection control={control} />
-      {repeat && task.status === 'open' && (
-        <Button variant="text" label={taskDetailStrings.skip} onPress={handleSubmit(saveAndSkip)} />
+      {showsOptions ? (
+        <TaskOptions
+          control={control}
+          isOpen={task.status === 'open'}
+          onSkip={handleSubmit(saveAndSkip)}
+          onDelete={deleteAndClose}
+        />
+      ) : (
+        <View style={styles.optionsPlaceholder} />
       )}
-      <Button variant="destructive" label={taskDetailStrings.deleteTask} onPress={deleteAndClose} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   textCard: { paddingVertical: spacing.xxs },
+  optionsPlaceholder: { height: sizes.taskOptions },
   title: { fontWeight: typography.task.fontWeight, paddingBottom: spacing.sm },
   notes: { fontSize: typography.body.fontSize, paddingTop: 0, textAlignVertical: 'top' },
 });

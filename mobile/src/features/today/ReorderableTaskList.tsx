@@ -10,6 +10,7 @@ import { getReorderController } from './reorderController';
 
 // In screens. The dragged row must stay mounted while the list scrolls away from its origin.
 const DRAG_WINDOW_SIZE = 21;
+const DRAG_SCALE = 1.03;
 
 export type TodayListProps = {
   ref: RefObject<FlatList<TaskListItem> | null>;
@@ -78,4 +79,7 @@ export function ReorderableTaskList({
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 }, raised: { zIndex: 1 } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  raised: { zIndex: 1, transform: [{ scale: DRAG_SCALE }] },
+});

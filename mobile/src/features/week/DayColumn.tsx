@@ -41,7 +41,6 @@ export const DayColumn = memo(function DayColumn({ day, width, onAdd }: Props): 
         renderTask={renderWeekCard}
         initialNumToRender={VISIBLE_CARD_COUNT}
         maxToRenderPerBatch={VISIBLE_CARD_COUNT}
-        windowSize={3}
         contentContainerStyle={undefined}
         ListFooterComponent={
           <PillRow>
