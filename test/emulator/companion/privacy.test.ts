@@ -6,7 +6,7 @@ import {
   transcribeVoiceCallable,
 } from '@dayfern/core/ports/companion';
 import { createModelAssistant } from '@dayfern/functions/src/adapters/model/createModelAssistant';
-import { fetchOrderSuggestion } from '@dayfern/mobile/src/features/order/orderActions';
+import { fetchOrderSuggestion } from '@dayfern/mobile/src/store/order/orderActions';
 import { getServerStateCache } from '@dayfern/mobile/src/store/account/serverClient';
 import { appendUserMessage, requestChatReply } from '@dayfern/mobile/src/store/chat/chatActions';
 import { getChatHistory } from '@dayfern/mobile/src/store/chat/chatHistory';

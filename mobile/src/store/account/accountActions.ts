@@ -37,7 +37,7 @@ export async function requestCode(runtime: Runtime, email: string): Promise<Time
   return runtime.services.device.getNow() + delaySeconds * 1000;
 }
 
-async function hasLocalContent({ records }: Runtime): Promise<boolean> {
+export async function hasLocalContent({ records }: Runtime): Promise<boolean> {
   await records.loadHistory();
   const state = records.state.getState();
   return (
