@@ -26,7 +26,7 @@ export const sizes = {
   multilineField: 96,
   rowLabel: 96,
   weekColumn: 168,
-  taskOptions: 530,
+  taskOptions: 505,
   maxContentWidth: 680,
 };
 

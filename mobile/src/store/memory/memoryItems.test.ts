@@ -23,10 +23,10 @@ describe('addMemoryItem', () => {
     expect(listTexts()).toEqual(['Walks at noon.', 'Prefers mornings.']);
   });
 
-  it('keeps one item for the same text', () => {
+  it('replaces an item that has the same text', () => {
     addMemoryItem(runtime, ITEM);
     addMemoryItem(runtime, { ...ITEM, id: 'item2' });
-    expect(listTexts()).toEqual(['Prefers mornings.']);
+    expect(selectMemoryItems(runtime.records.state.getState())).toMatchObject([{ id: 'item2' }]);
   });
 
   it('saves nothing while memory is off', () => {

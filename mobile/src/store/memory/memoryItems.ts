@@ -17,22 +17,24 @@ export function selectMemoryItems(state: RecordState): readonly MemoryItem[] {
   return getActiveItems(state.memory);
 }
 
-/** Saves nothing while memory is off, or if `id` or `text` already exists. */
+/** Erases the text at once. The empty record remains so that the deletion syncs. */
+function toDeletedItem(item: MemoryItem): MemoryItem {
+  return { ...item, text: '', deleted: true };
+}
+
+/** Replaces any item with the same `text`. Saves nothing while memory is off, or if `id` exists. */
 export function addMemoryItem(
   { records, services: { device } }: Runtime,
   { id, text, source }: Pick<MemoryItem, 'id' | 'text' | 'source'>,
 ): void {
   const state = records.state.getState();
-  const isDuplicate =
-    state.memory.has(id) || selectMemoryItems(state).some((item) => item.text === text);
-  if (!selectSettings(state).memoryOn || isDuplicate) return;
-  records.save({
-    memory: [{ ...createUnsavedRecord(id, device.getNow()), text, source, deleted: false }],
-  });
+  if (!selectSettings(state).memoryOn || state.memory.has(id)) return;
+  const newItem = { ...createUnsavedRecord(id, device.getNow()), text, source, deleted: false };
+  const duplicates = selectMemoryItems(state).filter((item) => item.text === text);
+  records.save({ memory: [newItem, ...duplicates.map(toDeletedItem)] });
 }
 
-/** Erases the text at once. The empty record remains so that the deletion syncs. */
 export function deleteMemoryItem({ records }: Runtime, id: string): Undo {
   const item = records.state.getState().memory.get(id);
-  return records.save({ memory: item ? [{ ...item, text: '', deleted: true }] : [] });
+  return records.save({ memory: item ? [toDeletedItem(item)] : [] });
 }
