@@ -79,16 +79,22 @@ describe('the functions', () => {
     expect(sources.filter((source) => TOOLING_PATH_PATTERN.test(source))).toEqual([]);
   });
 
-  test('the bundle loads in Node without any setting and exports every callable', async () => {
+  test('the bundle loads in Node without any setting and exports every function', async () => {
     const script = `
-      const { account, companion } = await import('./index.js');
-      console.log(JSON.stringify(Object.keys({ ...account, ...companion })));`;
+      const { account, companion, ...ungrouped } = await import('./index.js');
+      console.log(JSON.stringify(Object.keys({ ...account, ...companion, ...ungrouped })));`;
     const { stdout } = await execa(process.execPath, ['--input-type=module', '--eval', script], {
       cwd: outputDirectory,
       env: OFFLINE_ENVIRONMENT,
       extendEnv: false,
     });
     const handlers = [...accountHandlers, ...companionHandlers];
-    expect(JSON.parse(stdout)).toEqual(handlers.map(({ callable }) => callable.name));
+    expect(JSON.parse(stdout)).toEqual([
+      ...handlers.map(({ callable }) => callable.name),
+      'appStoreNotifications',
+      'checkGooglePlayRefunds',
+      'ping',
+      'purgeDeletedAccounts',
+    ]);
   });
 });

@@ -57,7 +57,9 @@ async function storeCode(
     );
     const now = getNow();
     const previous = data as CodeDocument | undefined;
-    const elapsedSeconds = previous ? (now - previous.sentAt) / 1000 : Infinity;
+    // The app answers `resendTooSoon` by asking for the previous code, so that must be unused.
+    const elapsedSeconds =
+      previous?.verifiedAt === null ? (now - previous.sentAt) / 1000 : Infinity;
     if (elapsedSeconds < RESEND_DELAY_SECONDS) {
       throw new CallError<AccountErrorCode>(
         'resendTooSoon',

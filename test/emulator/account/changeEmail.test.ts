@@ -1,4 +1,3 @@
-import { RESEND_DELAY_SECONDS } from '@dayfern/core/domain/emailCode';
 import { replaceEmail } from '@dayfern/functions/src/account/emailOwnership';
 import { beforeEach, expect, test } from 'vitest';
 import { createAccountServer } from '../../support/accountServer';
@@ -46,6 +45,16 @@ test('a wrong code leaves the address unchanged', async () => {
   expect((await owner.readStatus()).email).toBe(email);
 });
 
+test('a repeated change is refused with the status that has the new address', async () => {
+  const newEmail = createUniqueEmail();
+  const request = { email: newEmail, code: await owner.requestCode(newEmail) };
+  await owner.callFunction('changeEmail', request);
+  await expect(owner.callFunction('changeEmail', request)).rejects.toMatchObject({
+    code: 'codeUsedUp',
+    details: { account: { email: newEmail } },
+  });
+});
+
 test('the previous address is told', async () => {
   const newEmail = await changeEmail();
   expect((await listMails(email))[0].text).toContain(`now uses ${newEmail}`);
@@ -63,7 +72,6 @@ test.each([
   ['the current address', () => email],
 ])('a change to %s revokes only the other sessions', async (_name, getNewEmail) => {
   const otherDevice = await server.signInDevice(email);
-  server.now += RESEND_DELAY_SECONDS * 1000;
   await changeEmail(getNewEmail());
   expect(await getOutcome(owner.readStatus())).toBe('granted');
   expect(await getOutcome(otherDevice.readStatus())).toBe('sessionRevoked');
@@ -86,7 +94,6 @@ test('a revoked session gets no token from the verification of the new address',
 
 test('a repeated sign-in does not bring back a revoked session', async () => {
   await guest.signIn(email);
-  server.now += RESEND_DELAY_SECONDS * 1000;
   await changeEmail(email);
   await guest.callFunction('completeSignIn', { email });
   const otherDevice = server.createCaller({ uid: owner.uid, sessionId: guest.uid });

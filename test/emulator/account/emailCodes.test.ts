@@ -80,6 +80,11 @@ test('a resend within 60 seconds is refused with the remaining delay', async () 
   expect(await listMails(email)).toHaveLength(1);
 });
 
+test('a code that was accepted does not delay the next one', async () => {
+  await verifyCode(await guest.requestCode(email));
+  expect(await verifyCode(await guest.requestCode(email))).toBe('granted');
+});
+
 test('a resend replaces the previous code', async () => {
   const previousCode = await guest.requestCode(email);
   server.now += MINUTE_MS;

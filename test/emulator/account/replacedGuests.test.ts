@@ -43,6 +43,13 @@ test('the account keeps the Plus of the deleted guest', async () => {
   expect((await owner.readStatus()).plusActive).toBe(true);
 });
 
+test('a guest that cancels after verifying its code is kept, with its Plus', async () => {
+  await guest.presentReceipt(createSubscription(server.now));
+  await guest.callFunction('verifyCode', { email, code: await guest.requestCode(email) });
+  await deleteGuestsAfter(DAY_MS);
+  expect((await guest.readStatus()).plusActive).toBe(true);
+});
+
 test('a guest is kept if its repeated sign-in binds the address to it', async () => {
   await guest.signIn(email);
   await owner.callFunction('deleteAccount');

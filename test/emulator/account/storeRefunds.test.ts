@@ -58,6 +58,20 @@ describe('App Store notifications', () => {
     expect(await readPlusActive()).toBe(false);
   });
 
+  test('a notification that arrives after a later refund does not bring Plus back', async () => {
+    const lateTransaction = await signReceipt(subscription, server.now - 1);
+    await postRefund(subscription);
+    expect(await postNotification(lateTransaction)).toBe(200);
+    expect(await readPlusActive()).toBe(false);
+  });
+
+  test('a refund that is repeated after its reversal does not end Plus', async () => {
+    const refund = await signReceipt(STORE_ACTIONS.refund(subscription, server.now), server.now);
+    const reversal = await signReceipt(subscription, server.now + 1);
+    for (const transaction of [refund, reversal, refund]) await postNotification(transaction);
+    expect(await readPlusActive()).toBe(true);
+  });
+
   test('a receipt that is first presented after its refund gives no Plus', async () => {
     const signedAt = server.now;
     const unseenSubscription = createSubscription(signedAt);
