@@ -121,6 +121,14 @@ test('a change of email signs the other device out, and its unsynced task arrive
   await expect(page.getByText('You are signed out here')).toBeVisible();
   await expectTaskTitles(secondDevice, ['Buy milk']);
 
+  await test.step('Delete account says that it cannot reach the account', async () => {
+    await getButton(page, 'Settings').click();
+    await getButton(page, 'Delete account').click();
+    await expect(getSheet(page)).toContainText('sign in first');
+    await getButton(page, 'Keep my tasks').click();
+    await getButton(page, 'Back').click();
+  });
+
   await getButton(page, 'Sign in').click();
   await verifyEmail(page, newEmail);
   await expectTaskTitles(secondDevice, ['Buy milk', 'Pay rent']);

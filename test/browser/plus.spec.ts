@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { deleteAccount } from './support/account';
+import { createUniqueEmail, readLatestCode } from '../support/mailbox';
+import { deleteAccount, getCodeField, requestSignInCode } from './support/account';
 import {
   addTasks,
   expectTaskTitles,
@@ -53,6 +54,22 @@ test('Restore brings Plus to the new guest after a deletion', async ({ page }) =
   await getButton(page, 'Settings').click();
   await expect(getButton(page, 'Dayfern Plus, Free plan')).toBeVisible();
   await getRow(page, 'Restore purchases').click();
+  await expect(getButton(page, 'Dayfern Plus, Active')).toBeVisible();
+});
+
+test('a guest keeps Plus after cancelling a sign-in whose reply was lost', async ({ page }) => {
+  const email = createUniqueEmail();
+  await openApp(page);
+  await buyPlus(page);
+  await page.route('**/account-completeSignIn', async (route) => {
+    await route.fetch();
+    await route.abort('internetdisconnected');
+  });
+  await requestSignInCode(page, email);
+  await getCodeField(page).fill(await readLatestCode(email));
+
+  await getRow(page, 'Cancel signing in').click();
+  await expect(getRow(page, 'Add an email for sync')).toBeVisible();
   await expect(getButton(page, 'Dayfern Plus, Active')).toBeVisible();
 });
 

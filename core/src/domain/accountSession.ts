@@ -17,8 +17,8 @@ export type PendingSignIn = {
 /** A sign-out that the user did not ask for. The device keeps its records. */
 type ForcedSignOut = {
   /** Removed when the user dismisses the notice. */
-  signOutReason: 'accountDeleted' | 'sessionRevoked' | 'credentialLost';
-  /** The account that the records were synced with. */
+  signOutReason: 'accountDeleted' | 'sessionRevoked' | 'credentialLost' | 'signInFailed';
+  /** The account that the records were synced with, unless it is known to be deleted. */
   previousUid?: string;
 };
 
@@ -38,7 +38,11 @@ export function forceSignOut(
   session: AccountSession,
   signOutReason: ForcedSignOut['signOutReason'],
 ): AccountSession {
-  const previousUid = session.phase === 'bound' ? session.uid : undefined;
+  // The refusal can be about the guest, which is deleted a day after an interrupted sign-in.
+  if (session.phase === 'signingIn') return { phase: 'signingOut', signOutReason: 'signInFailed' };
+
+  const previousUid =
+    session.phase === 'bound' && signOutReason !== 'accountDeleted' ? session.uid : undefined;
   return { phase: 'signingOut', signOutReason, previousUid };
 }
 

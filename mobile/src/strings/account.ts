@@ -6,6 +6,7 @@ export const accountStrings = {
   sectionTitle: 'Account',
   guest: 'Guest on this device',
   dismissNotice: 'Dismiss the account notice',
+  signInAgain: 'Sign in',
 };
 
 export const emailStrings = {
@@ -59,6 +60,7 @@ export const changeEmailStrings = {
   introduction:
     'We send a code to the new address, and a short note to the old one. Your other devices are then signed out, and keep their tasks.',
   done: 'Your email has changed.',
+  unchanged: 'Your other devices are signed out.',
 };
 
 export const signOutStrings = {
@@ -75,21 +77,38 @@ export const signOutStrings = {
 
 export const deleteAccountStrings = {
   label: 'Delete account',
-  title: 'Delete account?',
-  message:
-    'Your tasks, lists, reviews, chat and everything Lisa remembers are erased, here and on our server. This cannot be undone.\n\nIt does not cancel Dayfern Plus. If you subscribe, cancel under Subscriptions in the App Store or Google Play.',
-  confirm: 'Delete everything',
-  decline: 'Keep my account',
+  confirmation: {
+    title: 'Delete account?',
+    message:
+      'Your tasks, lists, reviews, chat and everything Lisa remembers are erased, here and on our server. This cannot be undone.\n\nIt does not cancel Dayfern Plus. If you subscribe, cancel under Subscriptions in the App Store or Google Play.',
+    confirmLabel: 'Delete everything',
+    declineLabel: 'Keep my account',
+  },
   done: 'Your account is deleted.',
   unfinished:
     'This device is erased. Keep the app installed, and your account is deleted as soon as Dayfern is back online.',
+};
+
+export const eraseDeviceStrings = {
+  confirmation: {
+    title: 'Erase this device?',
+    message:
+      'Your tasks, lists, reviews and chat are erased from this device only. This cannot be undone.\n\nIf you still have an account and want to delete it, sign in first.',
+    confirmLabel: 'Erase',
+    declineLabel: 'Keep my tasks',
+  },
+  done: 'This device is erased.',
 };
 
 export const sessionRevokedStrings = {
   title: 'You are signed out here',
   message:
     'Your account’s email was updated on another device. Nothing was lost. Sign in with that email, and your tasks sync again.',
-  signIn: 'Sign in',
+};
+
+export const signInFailedStrings = {
+  title: 'Signing in did not finish',
+  message: 'Your tasks are still here. Sign in again with a new code to sync them.',
 };
 
 export const accountGoneStrings = {
@@ -98,13 +117,6 @@ export const accountGoneStrings = {
     'Your account was deleted, or this device’s sign-in has ended. Your tasks are still here, but they no longer sync.',
   keep: 'Keep my tasks',
   erase: 'Erase this device',
-  eraseConfirmation: {
-    title: 'Erase this device?',
-    message:
-      'Your tasks, lists, reviews and chat are erased from this device. This cannot be undone.',
-    confirmLabel: 'Erase',
-    declineLabel: 'Keep my tasks',
-  },
 };
 
 const UNEXPECTED_ERROR = 'That did not work. Nothing was lost, so please try again.';

@@ -1,26 +1,25 @@
 import type { ReactNode } from 'react';
-import { deleteAccount, dismissSignOutNotice } from '../../store/account/accountActions';
+import { dismissSignOutNotice } from '../../store/account/accountActions';
 import { useAccountSession } from '../../store/account/accountSession';
 import { useRuntime } from '../../store/runtime';
-import { accountGoneStrings, accountStrings, sessionRevokedStrings } from '../../strings/account';
+import {
+  accountGoneStrings,
+  accountStrings,
+  sessionRevokedStrings,
+  signInFailedStrings,
+} from '../../strings/account';
 import { DismissibleCard } from '../../ui/DismissibleCard';
 import { Pill } from '../../ui/Pill';
-import { confirmAction } from '../../ui/sheet/confirmAction';
 import { Text } from '../../ui/Text';
-import { runSignInFlow } from './accountFlows';
+import { runEraseDeviceFlow, runSignInFlow } from './accountFlows';
 import { UnfinishedChangeNotice } from './UnfinishedChangeNotice';
 
 function AccountGoneCard(): ReactNode {
   const runtime = useRuntime();
-  const { title, message, keep, erase, eraseConfirmation } = accountGoneStrings;
+  const { title, message, keep, erase } = accountGoneStrings;
 
   function dismissCard(): void {
     void dismissSignOutNotice(runtime);
-  }
-
-  async function eraseIfConfirmed(): Promise<void> {
-    if (await confirmAction({ ...eraseConfirmation, isDestructive: true }))
-      await deleteAccount(runtime);
   }
 
   return (
@@ -31,7 +30,7 @@ function AccountGoneCard(): ReactNode {
       actions={
         <>
           <Pill isFilled label={keep} onPress={dismissCard} />
-          <Pill label={erase} onPress={eraseIfConfirmed} />
+          <Pill label={erase} onPress={() => runEraseDeviceFlow(runtime)} />
         </>
       }
     >
@@ -40,15 +39,16 @@ function AccountGoneCard(): ReactNode {
   );
 }
 
-function SessionRevokedCard(): ReactNode {
+function SignInAgainCard({ title, message }: { title: string; message: string }): ReactNode {
   const runtime = useRuntime();
-  const { title, message, signIn } = sessionRevokedStrings;
   return (
     <DismissibleCard
       title={title}
       dismissLabel={accountStrings.dismissNotice}
       onDismiss={() => void dismissSignOutNotice(runtime)}
-      actions={<Pill isFilled label={signIn} onPress={() => runSignInFlow(runtime)} />}
+      actions={
+        <Pill isFilled label={accountStrings.signInAgain} onPress={() => runSignInFlow(runtime)} />
+      }
     >
       <Text>{message}</Text>
     </DismissibleCard>
@@ -58,5 +58,13 @@ function SessionRevokedCard(): ReactNode {
 export function AccountNotice(): ReactNode {
   const session = useAccountSession();
   if (session.phase !== 'guest' || !session.signOutReason) return <UnfinishedChangeNotice />;
-  return session.signOutReason === 'sessionRevoked' ? <SessionRevokedCard /> : <AccountGoneCard />;
+  switch (session.signOutReason) {
+    case 'sessionRevoked':
+      return <SignInAgainCard {...sessionRevokedStrings} />;
+    case 'signInFailed':
+      return <SignInAgainCard {...signInFailedStrings} />;
+    case 'accountDeleted':
+    case 'credentialLost':
+      return <AccountGoneCard />;
+  }
 }

@@ -1,13 +1,19 @@
 import type { SignInStrategy } from '@dayfern/core/domain/accountSession';
-import { changeEmailCallable } from '@dayfern/core/ports/accountCallables';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Merge from 'lucide-react-native/icons/merge';
-import { deleteAccount, signIn, signOut, verifyCode } from '../../store/account/accountActions';
-import { callServer } from '../../store/account/serverClient';
+import {
+  changeEmail,
+  deleteAccount,
+  signIn,
+  signOut,
+  verifyCode,
+} from '../../store/account/accountActions';
+import { getAccountSession } from '../../store/account/accountSession';
 import type { Runtime } from '../../store/runtime';
 import {
   changeEmailStrings,
   deleteAccountStrings,
+  eraseDeviceStrings,
   signInStrings,
   signOutStrings,
 } from '../../strings/account';
@@ -57,13 +63,13 @@ export async function runSignInFlow(runtime: Runtime): Promise<void> {
 }
 
 export async function runChangeEmailFlow(runtime: Runtime): Promise<void> {
-  const { title, introduction, done } = changeEmailStrings;
-  const reply = await openEmailSheet({
+  const { title, introduction, done, unchanged } = changeEmailStrings;
+  const isChanged = await openEmailSheet({
     title,
     introduction,
-    submitCode: (request) => callServer(runtime, changeEmailCallable, request),
+    submitCode: (request) => changeEmail(runtime, request),
   });
-  if (reply !== undefined) showToast(done);
+  if (isChanged !== undefined) showToast(isChanged ? done : unchanged);
 }
 
 export async function runSignOutFlow(runtime: Runtime, unsyncedCount: number): Promise<void> {
@@ -83,16 +89,23 @@ export async function runSignOutFlow(runtime: Runtime, unsyncedCount: number): P
   if (await signOut(runtime)) showToast(signOutStrings.done);
 }
 
-export async function runDeleteAccountFlow(runtime: Runtime): Promise<void> {
-  const isConfirmed = await confirmAction({
-    title: deleteAccountStrings.title,
-    message: deleteAccountStrings.message,
-    confirmLabel: deleteAccountStrings.confirm,
-    declineLabel: deleteAccountStrings.decline,
-    isDestructive: true,
-  });
-  if (!isConfirmed) return;
+async function confirmAndDelete(
+  runtime: Runtime,
+  { confirmation, done }: typeof eraseDeviceStrings,
+): Promise<void> {
+  if (!(await confirmAction({ ...confirmation, isDestructive: true }))) return;
 
   resetToToday();
-  if (await deleteAccount(runtime)) showToast(deleteAccountStrings.done);
+  if (await deleteAccount(runtime)) showToast(done);
+}
+
+export function runEraseDeviceFlow(runtime: Runtime): Promise<void> {
+  return confirmAndDelete(runtime, eraseDeviceStrings);
+}
+
+export async function runDeleteAccountFlow(runtime: Runtime): Promise<void> {
+  const session = await getAccountSession(runtime).read();
+  // After a forced sign-out the device has no credential for the account that holds its records.
+  const isSignedOut = session.phase === 'guest' && session.previousUid !== undefined;
+  await confirmAndDelete(runtime, isSignedOut ? eraseDeviceStrings : deleteAccountStrings);
 }

@@ -6,10 +6,12 @@ import {
 import { RESEND_DELAY_SECONDS } from '@dayfern/core/domain/emailCode';
 import type { Timestamp } from '@dayfern/core/domain/time';
 import {
+  changeEmailCallable,
   requestCodeCallable,
   verifyCodeCallable,
   type CodeRequest,
 } from '@dayfern/core/ports/accountCallables';
+import { claimPlusAfterSignIn } from '../plus/purchases';
 import type { Runtime } from '../runtime';
 import { getSyncEngine } from '../sync/syncEngine';
 import { getAccountSession } from './accountSession';
@@ -64,12 +66,30 @@ export async function signIn(
   email: string,
   strategy: SignInStrategy,
 ): Promise<boolean> {
+  await claimPlusAfterSignIn(runtime);
   await changeSession(runtime, { phase: 'signingIn', email, strategy, uid: null });
   return (await getAccountSession(runtime).read()).phase === 'bound';
 }
 
 export function cancelSignIn(runtime: Runtime): Promise<boolean> {
   return changeSession(runtime, { phase: 'signingOut' });
+}
+
+/** Resolves with false if `request.email` was already the address, which only revokes sessions. */
+export async function changeEmail(runtime: Runtime, request: CodeRequest): Promise<boolean> {
+  const { account } = await getServerStateCache(runtime).read();
+  const isNewEmail = account.email !== request.email;
+  try {
+    await callServer(runtime, changeEmailCallable, request);
+  } catch (error) {
+    // An earlier attempt succeeded, and its reply was lost.
+    const isRepeated =
+      isNewEmail &&
+      hasErrorCode(error, 'codeUsedUp') &&
+      error.details.account?.email === request.email;
+    if (!isRepeated) throw error;
+  }
+  return isNewEmail;
 }
 
 /** Pushes what it can, and resolves with the number of records that signing out would lose. */

@@ -23,26 +23,39 @@ async function createRevokedDevice() {
 }
 
 test.each([
-  ['accountDeleted', (device) => device.syncServer.refusedUids.add(TEST_UID)],
-  ['sessionRevoked', (device) => device.revokeSession()],
-  ['credentialLost', (device) => (device.user = null)],
-])('after %s the device keeps its tasks as a guest', async (signOutReason, endAccess) => {
-  const device = await createBoundDevice();
-  endAccess(device);
-  await device.restart();
-  expect(await readOutcome(device)).toMatchObject({
-    session: { phase: 'guest', signOutReason },
-    titles: ['Local', 'Remote'],
-    user: null,
-  });
-});
+  ['accountDeleted', (device) => device.syncServer.refusedUids.add(TEST_UID), undefined],
+  ['sessionRevoked', (device) => device.revokeSession(), TEST_UID],
+  ['credentialLost', (device) => (device.user = null), TEST_UID],
+])(
+  'after %s the device keeps its tasks as a guest',
+  async (signOutReason, endAccess, previousUid) => {
+    const device = await createBoundDevice();
+    endAccess(device);
+    await device.restart();
+    expect(await readOutcome(device)).toMatchObject({
+      session: { phase: 'guest', signOutReason, previousUid },
+      titles: ['Local', 'Remote'],
+      user: null,
+    });
+  },
+);
 
 test('a sign-in whose verification has expired returns to a guest with a notice', async () => {
   const device = await createAccountDevice();
   device.isEmailVerified = false;
   expect(await signIn(device.runtime, TEST_EMAIL, 'replace')).toBe(false);
   expect(await readOutcome(device)).toMatchObject({
-    session: { phase: 'guest', signOutReason: 'credentialLost' },
+    session: { phase: 'guest', signOutReason: 'signInFailed' },
+    titles: ['Local'],
+  });
+});
+
+test('a sign-in that resumes after its guest is deleted does not report a deleted account', async () => {
+  const device = await createAccountDevice();
+  device.syncServer.refusedUids.add(device.user.uid);
+  await signIn(device.runtime, TEST_EMAIL, 'replace');
+  expect(await readOutcome(device)).toMatchObject({
+    session: { phase: 'guest', signOutReason: 'signInFailed' },
     titles: ['Local'],
   });
 });
@@ -56,7 +69,7 @@ test('a Replace whose session is revoked before the download ends with a notice'
   device.interceptNetwork = () => undefined;
   await device.restart();
   expect(await readOutcome(device)).toMatchObject({
-    session: { phase: 'guest', signOutReason: 'sessionRevoked' },
+    session: { phase: 'guest', signOutReason: 'signInFailed' },
     titles: ['Local'],
   });
 });

@@ -42,7 +42,7 @@ async function continueSignIn(runtime: Runtime, signIn: PendingSignIn): Promise<
   if (uid === null || !(await isBoundTo(runtime, uid))) {
     return exchangeCredential(runtime, signIn).catch((error: unknown) => {
       if (!hasErrorCode(error, 'codeExpired')) throw error;
-      return forceSignOut(signIn, 'credentialLost');
+      return forceSignOut(signIn, 'signInFailed');
     });
   }
 

@@ -48,6 +48,7 @@ describe.each([
   test('resumes after a kill at any step that follows its first write', async () => {
     for (let stepIndex = 1, wasKilled = true; wasKilled; stepIndex += 1) {
       const device = await createDevice();
+      await getServerStateCache(device.runtime).read();
       device.killAtStep(stepIndex);
       void startChange(device.runtime);
       await waitUntilIdle();

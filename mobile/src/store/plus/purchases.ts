@@ -4,6 +4,7 @@ import { isReceiptCheckDue } from '@dayfern/core/logic/receiptCheck';
 import { verifyReceiptCallable } from '@dayfern/core/ports/accountCallables';
 import type { Billing } from '@dayfern/core/ports/billing';
 import type { Unsubscribe } from '@dayfern/core/ports/device';
+import { getAccountSession } from '../account/accountSession';
 import { hasErrorCode } from '../account/hasErrorCode';
 import { callServer, getServerStateCache } from '../account/serverClient';
 import { definePerRuntime, type Runtime } from '../runtime';
@@ -12,12 +13,16 @@ import { createPersistedValue } from '../storage/persistedValue';
 /** `unconfirmed`: the store took the payment, and the server has not seen the receipt yet. */
 export type PurchaseOutcome = 'active' | 'inactive' | 'cancelled' | 'pending' | 'unconfirmed';
 
-type ReceiptCheck = { checkedAt: Timestamp | null; hasUnconfirmedPurchase: boolean };
+type ReceiptCheck = {
+  checkedAt: Timestamp | null;
+  /** The next check is due at once, and takes the purchase from its current owner. */
+  isClaimPending: boolean;
+};
 
 const getReceiptCheck = definePerRuntime(({ database }) =>
   createPersistedValue<ReceiptCheck>(database, 'receiptCheck', {
     checkedAt: null,
-    hasUnconfirmedPurchase: false,
+    isClaimPending: false,
   }),
 );
 
@@ -37,7 +42,7 @@ async function presentReceipt(
     return 'inactive';
   }
 
-  const completedCheck = { checkedAt, hasUnconfirmedPurchase: false };
+  const completedCheck = { checkedAt, isClaimPending: false };
   try {
     await callServer(runtime, verifyReceiptCallable, { receipt, transfersOwnership });
   } catch (error) {
@@ -53,12 +58,12 @@ async function presentReceipt(
 export async function buyPlus(runtime: Runtime, billing: Billing): Promise<PurchaseOutcome> {
   const previousCheck = await getReceiptCheck(runtime).read();
   // Stored before the payment, so that its receipt is presented even if the app is killed.
-  await updateReceiptCheck(runtime, { hasUnconfirmedPurchase: true });
+  await updateReceiptCheck(runtime, { isClaimPending: true });
   await runtime.database.flush();
 
   const paymentResult = await billing.buy();
   await updateReceiptCheck(runtime, {
-    hasUnconfirmedPurchase: paymentResult !== 'cancelled' || previousCheck.hasUnconfirmedPurchase,
+    isClaimPending: paymentResult !== 'cancelled' || previousCheck.isClaimPending,
   });
   if (paymentResult !== 'purchased') return paymentResult;
 
@@ -75,12 +80,21 @@ export async function restorePlus(runtime: Runtime, billing: Billing): Promise<P
   return presentReceipt(runtime, billing, { transfersOwnership: true });
 }
 
-async function presentReceiptIfDue(runtime: Runtime, billing: Billing): Promise<void> {
+/** A sign-in that is cancelled or expires ends as a new guest, which must get this guest's Plus. */
+export async function claimPlusAfterSignIn(runtime: Runtime): Promise<void> {
   const { account } = await getServerStateCache(runtime).read();
-  const { checkedAt, hasUnconfirmedPurchase } = await getReceiptCheck(runtime).read();
+  if (account.plusActive) await updateReceiptCheck(runtime, { isClaimPending: true });
+}
+
+async function presentReceiptIfDue(runtime: Runtime, billing: Billing): Promise<void> {
+  const { phase } = await getAccountSession(runtime).read();
+  if (phase !== 'guest' && phase !== 'bound') return;
+
+  const { account } = await getServerStateCache(runtime).read();
+  const { checkedAt, isClaimPending } = await getReceiptCheck(runtime).read();
   const now = runtime.services.device.getNow();
-  if (hasUnconfirmedPurchase || isReceiptCheckDue(account.plusExpiresAt, checkedAt, now))
-    await presentReceipt(runtime, billing, { transfersOwnership: hasUnconfirmedPurchase });
+  if (isClaimPending || isReceiptCheckDue(account.plusExpiresAt, checkedAt, now))
+    await presentReceipt(runtime, billing, { transfersOwnership: isClaimPending });
 }
 
 /** Reports renewals and refunds to the server. A failed check is repeated on the next clock tick. */
@@ -92,12 +106,14 @@ export function startReceiptChecks(runtime: Runtime, billing: Billing): Unsubscr
   }
 
   checkReceipt();
-  const unsubscribeFromClock = runtime.clock.state.subscribe(checkReceipt);
-  const unsubscribeFromBilling = billing.subscribeToReceiptChanges(
-    () => void updateReceiptCheck(runtime, { checkedAt: null }).then(checkReceipt),
-  );
-  return () => {
-    unsubscribeFromClock();
-    unsubscribeFromBilling();
-  };
+  const stopCallbacks = [
+    runtime.clock.state.subscribe(checkReceipt),
+    getAccountSession(runtime).state.subscribe((_current, previous) => {
+      if (previous.value.phase === 'signingOut') checkReceipt();
+    }),
+    billing.subscribeToReceiptChanges(
+      () => void updateReceiptCheck(runtime, { checkedAt: null }).then(checkReceipt),
+    ),
+  ];
+  return () => stopCallbacks.forEach((stop) => stop());
 }
