@@ -7,10 +7,8 @@ import { useHasPlus } from '../../store/plus/useHasPlus';
 import { useRuntime } from '../../store/runtime';
 import { chatStrings } from '../../strings/chat';
 import { ComposerBar } from '../../ui/ComposerBar';
-import { Pill, PillRow } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/theme';
-import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { useRemainingUses } from '../companion/useRemainingUses';
 
 function RemainingMessagesNote(): ReactNode {
@@ -24,12 +22,16 @@ function RemainingMessagesNote(): ReactNode {
   );
 }
 
-type Props = { canSend: boolean; onSend: (text: string) => void };
+type Props = {
+  canSend: boolean;
+  onSend: (text: string) => void;
+  /** Shown above the field while it is empty. */
+  starters: ReactNode;
+};
 
-export function ChatComposer({ canSend, onSend }: Props): ReactNode {
+export function ChatComposer({ canSend, onSend, starters }: Props): ReactNode {
   const { database } = useRuntime();
   const [text, setText] = useState('');
-  const isShortWindow = useIsShortWindow();
   const trimmedText = text.trim();
   const isTooLong = !isWithinLength(trimmedText, MAX_CHAT_MESSAGE_LENGTH);
   const canSubmit = canSend && trimmedText !== '' && !isTooLong;
@@ -44,18 +46,7 @@ export function ChatComposer({ canSend, onSend }: Props): ReactNode {
 
   return (
     <View style={styles.composer}>
-      {text === '' && !isShortWindow && (
-        <PillRow>
-          {chatStrings.starters.map((starter) => (
-            <Pill
-              key={starter}
-              label={starter}
-              isDisabled={!canSend}
-              onPress={() => onSend(starter)}
-            />
-          ))}
-        </PillRow>
-      )}
+      {text === '' && starters}
       <ComposerBar
         multiline
         blurOnSubmit

@@ -18,16 +18,19 @@ import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Screen, ScreenScrollView } from '../../ui/Screen';
 import { contentColumn, spacing } from '../../ui/theme';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { useCompanionRequest } from '../companion/useCompanionRequest';
 import { ChatComposer } from './ChatComposer';
 import { ChatThread } from './ChatThread';
 import { openChatMenu } from './openChatMenu';
+import { StarterPills } from './StarterPills';
 
 export function ChatScreen(): ReactNode {
   const runtime = useRuntime();
   const history = getChatHistory(runtime);
   const { messages, isLoaded, hasLoadFailed } = useStore(history.state);
   const { tone } = useSettings();
+  const isShortWindow = useIsShortWindow();
   const request = useCompanionRequest('chat', requestChatReply);
   const { start: startRequest } = request;
   const reply = request.status === 'answered' ? request.reply : undefined;
@@ -55,6 +58,11 @@ export function ChatScreen(): ReactNode {
     history.clearMessages();
   }
 
+  const canSend = isLoaded && request.status !== 'thinking';
+  const starters = <StarterPills canSend={canSend} onSend={sendMessage} />;
+  // Pinned above the keyboard of a short window, the starters would leave no room for the thread.
+  const scrollingStarters = isShortWindow && starters;
+
   return (
     <Screen
       isTab
@@ -69,7 +77,11 @@ export function ChatScreen(): ReactNode {
         />
       }
       footer={
-        <ChatComposer canSend={isLoaded && request.status !== 'thinking'} onSend={sendMessage} />
+        <ChatComposer
+          canSend={canSend}
+          onSend={sendMessage}
+          starters={!isShortWindow && starters}
+        />
       }
     >
       {hasLoadFailed && (
@@ -80,10 +92,13 @@ export function ChatScreen(): ReactNode {
           />
         </View>
       )}
-      {messages.length > 0 && <ChatThread request={request} onRetry={retryMessage} />}
+      {messages.length > 0 && (
+        <ChatThread request={request} onRetry={retryMessage} footer={scrollingStarters} />
+      )}
       {isLoaded && messages.length === 0 && (
         <ScreenScrollView>
           <EmptyState message={chatStrings.empty[tone]} />
+          {scrollingStarters}
         </ScreenScrollView>
       )}
     </Screen>

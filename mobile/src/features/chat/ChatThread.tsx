@@ -15,19 +15,22 @@ import { useScrollPinnedToEnd } from './useScrollPinnedToEnd';
 // Child 0 is a day label, which unmounts when older messages of the same day load.
 const SCROLL_ANCHOR = { minIndexForVisible: 1 };
 
-type Props = { request: RequestHandle<unknown>; onRetry: (message: ChatMessage) => void };
+type Props = {
+  request: RequestHandle<unknown>;
+  onRetry: (message: ChatMessage) => void;
+  footer: ReactNode;
+};
 
 /**
  * The loaded pages of the history, oldest first. An inverted list would reverse the order for screen
  * readers and the Tab key.
  */
-export function ChatThread({ request, onRetry }: Props): ReactNode {
+export function ChatThread({ request, onRetry, footer }: Props): ReactNode {
   const history = getChatHistory(useRuntime());
   const { messages, hasLoadFailed } = useStore(history.state);
   const windowHeight = useWindowDimensions().height;
   const scrollRef = useRef<ScrollView>(null);
-  const { isPositioned, pinToEnd, scrollToEndIfPinned, trackScroll } =
-    useScrollPinnedToEnd(scrollRef);
+  const { isPositioned, pinToEnd, handleResize, trackScroll } = useScrollPinnedToEnd(scrollRef);
   const isThinking = request.status === 'thinking';
 
   useEffect(() => {
@@ -44,7 +47,7 @@ export function ChatThread({ request, onRetry }: Props): ReactNode {
   }
 
   function handleContentSizeChange(_width: number, height: number): void {
-    scrollToEndIfPinned();
+    handleResize();
     // Content that is shorter than the viewport fires no scroll event. A hidden tab has no height.
     if (height > 0) loadOlderIfNearStart(height);
   }
@@ -65,7 +68,7 @@ export function ChatThread({ request, onRetry }: Props): ReactNode {
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
-      onLayout={scrollToEndIfPinned}
+      onLayout={handleResize}
       onContentSizeChange={handleContentSizeChange}
       contentContainerStyle={[styles.content, !isPositioned && styles.hidden]}
     >
@@ -78,6 +81,7 @@ export function ChatThread({ request, onRetry }: Props): ReactNode {
         />
       ))}
       <RequestStatus request={request} />
+      {footer}
     </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
-import { useCallback, useRef, useState, type RefObject } from 'react';
-import type { NativeScrollEvent, ScrollView } from 'react-native';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { Keyboard, type NativeScrollEvent, type ScrollView } from 'react-native';
 import { spacing } from '../../ui/theme';
 
 const MAX_PINNED_DISTANCE = spacing.xl;
@@ -9,7 +9,7 @@ type PinnedScroll = {
   isPositioned: boolean;
   pinToEnd: () => void;
   /** Call when the size of the viewport or the content changes. */
-  scrollToEndIfPinned: () => void;
+  handleResize: () => void;
   trackScroll: (event: NativeScrollEvent) => void;
 };
 
@@ -24,8 +24,20 @@ export function useScrollPinnedToEnd(scrollRef: RefObject<ScrollView | null>): P
     scrollRef.current?.scrollToEnd({ animated: false });
   }, [scrollRef]);
 
-  function scrollToEndIfPinned(): void {
+  const scrollToEndIfPinned = useCallback(() => {
     if (isPinned.current) pinToEnd();
+  }, [pinToEnd]);
+
+  // iOS reports the layout for the keyboard at once, and then animates the viewport to it.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToEndIfPinned);
+    return () => subscription.remove();
+  }, [scrollToEndIfPinned]);
+
+  function handleResize(): void {
+    scrollToEndIfPinned();
+    // Within a frame, Android runs scroll commands before it mounts the new layout.
+    requestAnimationFrame(scrollToEndIfPinned);
     setIsPositioned(true);
   }
 
@@ -37,5 +49,5 @@ export function useScrollPinnedToEnd(scrollRef: RefObject<ScrollView | null>): P
     previousOffset.current = contentOffset.y;
   }
 
-  return { isPositioned, pinToEnd, scrollToEndIfPinned, trackScroll };
+  return { isPositioned, pinToEnd, handleResize, trackScroll };
 }
