@@ -20,6 +20,7 @@ import {
   font,
   foregroundStyle,
   frame,
+  hidden,
   lineLimit,
   padding,
   privacySensitive,
@@ -53,10 +54,11 @@ function NextTaskLayout(props: Props, environment: WidgetEnvironment): JSX.Eleme
   const controlFill = environment.widgetRenderingMode === 'fullColor' ? colors.softFill : 'clear';
 
   // WidgetKit redraws a finished timeline on its own schedule, which turns the day over.
-  const entry = entries.filter(({ startsAt }) => startsAt <= Date.now()).at(-1) ?? entries[0];
-  const tasks = entry?.tasks ?? [];
+  const startedEntries = entries.filter(({ startsAt }) => startsAt <= Date.now());
+  const entry = startedEntries.at(-1) ?? entries[0];
   const donePresses = props.donePresses ?? [];
-  const openTasks = tasks.filter(({ id }) => !donePresses.some(({ taskId }) => taskId === id));
+  const isOpen = ({ id }: TaskSummary): boolean => !donePresses.some(({ taskId }) => taskId === id);
+  const openTasks = entry?.tasks.filter(isOpen) ?? [];
   const nextTask = openTasks[0];
   const emptyText = entry?.hasMoreTasks ? labels.openApp : labels.empty;
   const headline = nextTask ? nextTask.title : emptyText;
@@ -77,7 +79,7 @@ function NextTaskLayout(props: Props, environment: WidgetEnvironment): JSX.Eleme
 
   // The extension merges the result of onPress into the props of the entry on screen. The target
   // is the task id, so a second tap on an outdated drawing matches no button.
-  const renderDoneButton = (task: TaskSummary, label: JSX.Element): JSX.Element => (
+  const renderButton = (task: TaskSummary, label: JSX.Element): JSX.Element => (
     <Button
       target={task.id}
       onPress={() => ({
@@ -87,6 +89,20 @@ function NextTaskLayout(props: Props, environment: WidgetEnvironment): JSX.Eleme
     >
       {label}
     </Button>
+  );
+
+  // A press evaluates the layout again, but the drawing on screen may be that of an earlier day.
+  // Hidden buttons give the next task of each such day a matching target.
+  const earlierTasks = startedEntries.slice(0, -1).flatMap(({ tasks }) => tasks.find(isOpen) ?? []);
+  const renderDoneButton = (task: TaskSummary, label: JSX.Element): JSX.Element => (
+    <ZStack>
+      {renderButton(task, label)}
+      {earlierTasks.map((earlierTask, index) => (
+        <ZStack key={index} modifiers={[hidden()]}>
+          {renderButton(earlierTask, <Image systemName="circle" />)}
+        </ZStack>
+      ))}
+    </ZStack>
   );
 
   if (family === 'accessoryInline') {

@@ -88,6 +88,19 @@ test('a task left open stays on the widget after midnight', async () => {
   expect(listTexts(renderWidget())).toEqual(['Next · from earlier', 'Call Jo', 'Done']);
 });
 
+test('Done on a drawing from before midnight completes the task that it shows', async () => {
+  await addTasksAndCloseApp('Pay rent tomorrow', 'Call Jo');
+  const widgetBeforeMidnight = renderWidget();
+  moveClock(DAY_MS);
+  pressWidgetDone(widgetBeforeMidnight);
+
+  await launchApp();
+  expect(listStoredTasks()).toMatchObject([
+    { title: 'Pay rent', status: 'open' },
+    { title: 'Call Jo', status: 'done' },
+  ]);
+});
+
 test('a double tap on Done moves the widget on by one task with the app closed', async () => {
   await addTasksAndCloseApp('Call Jo', 'Buy milk');
   const widgetBeforePress = renderWidget();
