@@ -7,6 +7,7 @@ import { nativeState } from './support/nativeModules';
 import { addTask, launchApp, listStoredTasks, openUrl, pressButton } from './support/releaseApp';
 
 const SHARE_URL = 'dayfern://expo-sharing';
+const UNREADABLE_SHARE_MESSAGE = /could not read something you shared/;
 
 test('a link that launches the app opens its tab', async () => {
   await launchApp({ url: 'dayfern://week' });
@@ -65,7 +66,19 @@ test('images shared by a free user are copied before the share is cleared', asyn
 test('a shared video is refused with a message', async () => {
   nativeState.sharedPayloads = [{ shareType: 'video', value: 'file:///group/clip.mov' }];
   await launchApp({ url: SHARE_URL });
-  expect(screen.getByText(/could not read something you shared/)).toBeOnTheScreen();
+  expect(screen.getByText(UNREADABLE_SHARE_MESSAGE)).toBeOnTheScreen();
+});
+
+test('a share without a payload, as Android reports a text file, gets a message', async () => {
+  await launchApp({ url: SHARE_URL });
+  expect(screen.getByText(UNREADABLE_SHARE_MESSAGE)).toBeOnTheScreen();
+});
+
+test('a share that was taken before its link arrived is not reported as unreadable', async () => {
+  nativeState.sharedPayloads = [{ shareType: 'text', value: 'Call dentist' }];
+  await launchApp();
+  await openUrl(SHARE_URL);
+  expect(screen.queryByText(UNREADABLE_SHARE_MESSAGE, { includeHiddenElements: true })).toBeNull();
 });
 
 if (Platform.OS === 'ios') {

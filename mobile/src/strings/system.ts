@@ -3,7 +3,7 @@ import { formatTaskCount } from './common';
 export const systemStrings = {
   malformedLink: 'Dayfern could not open that link. Nothing was changed.',
   malformedCommand: 'A task from Shortcuts could not be read. Please add it again.',
-  unreadableShare: 'Dayfern could not read something you shared. Try it as an image or text.',
+  unreadableShare: 'Dayfern could not read something you shared. Try an image or selected text.',
   formatAddedFromShortcuts: (taskCount: number) =>
     `${formatTaskCount(taskCount)} added from Shortcuts.`,
   completedFromActivity: 'Task done.',

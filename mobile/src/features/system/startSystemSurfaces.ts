@@ -13,6 +13,24 @@ import { openAppLink } from './openAppLink';
 // Lets an edit paint first, and batches a run of edits into one update.
 const RECONCILE_DELAY_MS = 300;
 
+type ShareTrigger = 'link' | 'foreground';
+
+/**
+ * Every share opens a link, but its items may be taken earlier, on entering the foreground. For a
+ * text file on Android, expo-sharing opens the link and reports no item.
+ */
+function createShareHandler(runtime: Runtime): (trigger: ShareTrigger) => Promise<void> {
+  let hasItemsSinceLastLink = false;
+  return async (trigger) => {
+    hasItemsSinceLastLink ||= runtime.services.shareInbox.readItems().length > 0;
+    const isEmptyShare = trigger === 'link' && !hasItemsSinceLastLink;
+    if (trigger === 'link') hasItemsSinceLastLink = false;
+
+    const unsupportedCount = await takeSharedItems(runtime);
+    if (isEmptyShare || unsupportedCount > 0) showToast(systemStrings.unreadableShare);
+  };
+}
+
 /** Takes what the system left for the app, and keeps the widget and the live activity current. */
 export function startSystemSurfaces(runtime: Runtime): Unsubscribe {
   const { services, records, clock } = runtime;
@@ -20,9 +38,7 @@ export function startSystemSurfaces(runtime: Runtime): Unsubscribe {
 
   const updateWidget = createSerialJob('widget', createWidgetReconciler(runtime));
   const updateLiveActivity = createSerialJob('liveActivity', createLiveActivityReconciler(runtime));
-  const takeShare = createSerialJob('share', async () => {
-    if ((await takeSharedItems(runtime)) > 0) showToast(systemStrings.unreadableShare);
-  });
+  const takeShare = createSerialJob('share', createShareHandler(runtime));
   const takeCommands = createSerialJob('shortcuts', async () => {
     const { addedCount, malformedCount } = await takeShortcutCommands(runtime);
     if (malformedCount > 0) showToast(systemStrings.malformedCommand);
@@ -30,7 +46,8 @@ export function startSystemSurfaces(runtime: Runtime): Unsubscribe {
   });
 
   function runAllJobs(): void {
-    for (const runJob of [takeShare, takeCommands, updateWidget, updateLiveActivity]) runJob();
+    takeShare('foreground');
+    for (const runJob of [takeCommands, updateWidget, updateLiveActivity]) runJob();
   }
 
   const delayedReconcile = createDelayedCall(() => {
@@ -40,7 +57,7 @@ export function startSystemSurfaces(runtime: Runtime): Unsubscribe {
 
   function handleUrl(url: string): void {
     const link = parseAppLink(url);
-    if (link.kind === 'share') takeShare();
+    if (link.kind === 'share') takeShare('link');
 
     // A second tap on a widget must not stack a second copy of the same sheet.
     if (openUrls.has(url)) return;
