@@ -19,6 +19,8 @@ type DayStyle = keyof typeof DAY_STYLES;
 
 const NEARBY_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 const REFERENCE_SUNDAY = '2023-01-01';
+const SPACE_AFTER_NUMBER = /(?<=\d\.?) /;
+const SPACE_BEFORE_NUMBER = / (?=\d)/;
 
 export interface DateFormatter {
   formatDay(day: DayString, style: DayStyle): string;
@@ -29,6 +31,12 @@ export interface DateFormatter {
   formatWeekday(weekday: number, style: 'weekday' | 'shortWeekday'): string;
   formatTime(time: TimeString): string;
   formatWallClock(wallClock: WallClockString): string;
+}
+
+/** Puts a no-break space between the day number and its month, in either order. */
+function joinDayAndMonth(text: string): string {
+  const separator = SPACE_AFTER_NUMBER.test(text) ? SPACE_AFTER_NUMBER : SPACE_BEFORE_NUMBER;
+  return text.replace(separator, '\u00A0');
 }
 
 function createDateFormatter(
@@ -57,7 +65,7 @@ function createDateFormatter(
   }
 
   function formatDay(day: DayString, style: DayStyle): string {
-    return formatInUtc(day, '12:00', DAY_STYLES[style]);
+    return joinDayAndMonth(formatInUtc(day, '12:00', DAY_STYLES[style]));
   }
 
   function formatTime(time: TimeString): string {

@@ -143,7 +143,7 @@ test('a reminder that failed to schedule is retried within a minute', async () =
 
 test.each([
   ['2027-01-09T14:00', /^Today, 3:00\sPM$/],
-  ['2027-01-08T14:00', /^Saturday, January 9, 3:00\sPM$/],
+  ['2027-01-08T14:00', /^Saturday, January\s9, 3:00\sPM$/],
 ])('a reminder at %s names the due day as seen when it fires', async (reminderAt, expectedBody) => {
   addTask({ dueDate: '2027-01-09', dueTime: '15:00', reminderAt });
   await runReconciler();
