@@ -3,19 +3,15 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { selectTodayTasks } from '../../store/records/selectors';
 import type { Runtime } from '../../store/runtime';
-import { moveTodayTaskToIndex } from '../../store/tasks/taskActions';
+import { listTodayTasks, moveTodayTaskToIndex } from '../../store/tasks/taskActions';
 import { todayStrings } from '../../strings/planner';
 import { taskStrings } from '../../strings/task';
 import { chooseOption, type Option } from '../../ui/sheet/chooseOption';
 import { openMoveToDayMenu } from '../schedule/dayAndTimeMenus';
 
 export async function openMoveMenu(runtime: Runtime, taskId: string): Promise<void> {
-  const tasks = selectTodayTasks(
-    runtime.records.state.getState(),
-    runtime.clock.state.getState().today,
-  );
+  const tasks = listTodayTasks(runtime);
   const index = tasks.findIndex((task) => task.id === taskId);
   const lastIndex = tasks.length - 1;
 

@@ -1,8 +1,7 @@
 import { findDropIndex } from '@dayfern/core/logic/tasks/dropIndex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { selectTodayTasks } from '../../store/records/selectors';
 import { definePerRuntime, type Runtime } from '../../store/runtime';
-import { moveTodayTaskToIndex } from '../../store/tasks/taskActions';
+import { listTodayTasks, moveTodayTaskToIndex } from '../../store/tasks/taskActions';
 import { sizes } from '../../ui/theme';
 
 const AUTO_SCROLL_EDGE = 56;
@@ -92,10 +91,7 @@ function createReorderController(runtime: Runtime): ReorderController {
       updateDrag();
     },
     startDrag(taskId, startPointer) {
-      const tasks = selectTodayTasks(
-        runtime.records.state.getState(),
-        runtime.clock.state.getState().today,
-      );
+      const tasks = listTodayTasks(runtime);
       const taskIds = tasks.map((task) => task.id);
       const fromIndex = taskIds.indexOf(taskId);
       if (fromIndex === -1) return;

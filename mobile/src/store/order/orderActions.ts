@@ -1,17 +1,12 @@
-import type { Task } from '@dayfern/core/domain/task';
 import { permuteOrderValues } from '@dayfern/core/logic/order/suggestedOrder';
 import { resolveSharedIds, toSharedTasks } from '@dayfern/core/logic/sharedTasks';
 import { suggestOrderCallable } from '@dayfern/core/ports/companion';
 import { askCompanion } from '../companion/askCompanion';
 import type { Undo } from '../records/recordStore';
-import { selectTodayTasks } from '../records/selectors';
 import type { Runtime } from '../runtime';
+import { listTodayTasks } from '../tasks/taskActions';
 
 type OrderSuggestion = { taskIds: string[]; reason: string };
-
-function listTodayTasks({ records, clock }: Runtime): readonly Task[] {
-  return selectTodayTasks(records.state.getState(), clock.state.getState().today);
-}
 
 export async function fetchOrderSuggestion(
   runtime: Runtime,

@@ -11,6 +11,10 @@ export function findTask({ records }: Runtime, id: string): Task | undefined {
   return selectTask(records.state.getState(), id);
 }
 
+export function listTodayTasks({ records, clock }: Runtime): readonly Task[] {
+  return selectTodayTasks(records.state.getState(), clock.state.getState().today);
+}
+
 /** Appends the tasks. An input whose `id` already exists is skipped, which makes a retry safe. */
 export function addTasks(runtime: Runtime, inputs: readonly TaskInput[]): Task[] {
   const {
@@ -94,11 +98,6 @@ export function completeTask(runtime: Runtime, id: string, completedAt?: Timesta
   return runtime.records.save({ tasks }, now);
 }
 
-export function moveTodayTaskToIndex(
-  { records, clock }: Runtime,
-  id: string,
-  toIndex: number,
-): void {
-  const todayTasks = selectTodayTasks(records.state.getState(), clock.state.getState().today);
-  records.save({ tasks: moveItemToIndex(todayTasks, id, toIndex) });
+export function moveTodayTaskToIndex(runtime: Runtime, id: string, toIndex: number): void {
+  runtime.records.save({ tasks: moveItemToIndex(listTodayTasks(runtime), id, toIndex) });
 }
