@@ -39,14 +39,14 @@ export function InboxScreen(): ReactNode {
   const taskIds = useOpenTaskIds((tasks, { lists }) =>
     tasks.filter((task) => isInInbox(task, lists)),
   );
-  const { requestScroll, listProps } = useScrollToAddedTask();
+  const { scrollToAddedTask, listProps } = useScrollToAddedTask(taskIds.length);
   return (
     <Screen
       isTab
       title={commonStrings.tabs.Inbox}
       subtitle={inboxStrings.subtitle}
       headerActions={<SearchButton />}
-      footer={<QuickAddBar onAddedHere={requestScroll} />}
+      footer={<QuickAddBar onAddedHere={scrollToAddedTask} />}
     >
       <TaskFlatList
         {...listProps}

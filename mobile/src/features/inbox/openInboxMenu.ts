@@ -1,10 +1,10 @@
 import type { Task } from '@dayfern/core/domain/task';
-import { changeDueDate } from '@dayfern/core/logic/tasks/rescheduleTask';
+import { applyTaskChanges, changeDueDate } from '@dayfern/core/logic/tasks/rescheduleTask';
 import Calendar from 'lucide-react-native/icons/calendar';
 import List from 'lucide-react-native/icons/list';
 import Trash from 'lucide-react-native/icons/trash';
 import type { Runtime } from '../../store/runtime';
-import { updateTask } from '../../store/tasks/taskActions';
+import { editTasks, updateTask } from '../../store/tasks/taskActions';
 import { commonStrings } from '../../strings/common';
 import { inboxStrings } from '../../strings/planner';
 import { taskStrings } from '../../strings/task';
@@ -18,7 +18,9 @@ async function assignDay(runtime: Runtime, task: Task): Promise<void> {
   const dueDate = await chooseDay(runtime, task.dueDate);
   if (dueDate === undefined) return;
   // An Inbox task can still refer to a deleted list, which would keep it in the Inbox.
-  const undo = updateTask(runtime, task.id, { ...changeDueDate(task, dueDate), listId: null });
+  const undo = editTasks(runtime, [task.id], (current, now) =>
+    applyTaskChanges(current, { ...changeDueDate(current, dueDate), listId: null }, now),
+  );
   if (dueDate !== null)
     showUndoToast(
       taskStrings.formatMoved(describeTaskLocation(runtime, { dueDate, listId: null })),

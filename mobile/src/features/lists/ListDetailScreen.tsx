@@ -19,7 +19,7 @@ export function ListDetailScreen(): ReactNode {
   const { listId } = useRoute<RouteProp<StackParams, 'ListDetail'>>().params;
   const list = useRecords((state) => findTaskList({ listId }, state.lists));
   const taskIds = useOpenTaskIds((tasks) => tasks.filter((task) => task.listId === listId));
-  const { requestScroll, listProps } = useScrollToAddedTask();
+  const { scrollToAddedTask, listProps } = useScrollToAddedTask(taskIds.length);
 
   if (!list)
     return (
@@ -39,7 +39,7 @@ export function ListDetailScreen(): ReactNode {
           onPress={() => openEditListSheet(list)}
         />
       }
-      footer={<QuickAddBar listId={listId} onAddedHere={requestScroll} />}
+      footer={<QuickAddBar listId={listId} onAddedHere={scrollToAddedTask} />}
     >
       <TaskFlatList
         {...listProps}

@@ -21,7 +21,7 @@ type Props = {
   placeholder?: string;
   /** Focuses the field on mount and whenever `dueDate` changes. */
   autoFocus?: boolean;
-  /** Called when the new task belongs on the current screen. */
+  /** Reveals a new task that belongs on the current screen. Without it, a toast confirms the task. */
   onAddedHere?: () => void;
 };
 
@@ -67,7 +67,8 @@ export const QuickAddBar = memo(function QuickAddBar({
     changeText('');
     fieldRef.current?.focus();
 
-    if (listId !== null || input.dueDate === dueDate) onAddedHere?.();
+    const belongsHere = listId !== null || input.dueDate === dueDate;
+    if (belongsHere && onAddedHere) onAddedHere();
     else showToast(quickAddStrings.formatAdded(describeTaskLocation(runtime, input)));
   }
 

@@ -43,8 +43,9 @@ export function SwipeToDelete({
       );
     });
 
+  // Clipping a flattened container would reparent the row's native view in the middle of the swipe.
   return (
-    <View style={isSwiping && styles.clipped}>
+    <View collapsable={false} style={isSwiping && styles.clipped}>
       {isSwiping && (
         <View style={styles.background}>
           <Icon icon={Trash} color="danger" />

@@ -20,6 +20,7 @@ export type TodayListProps = {
   reorderableCount: number;
   emptyMessage: string;
   onContentSizeChange: (width: number, height: number) => void;
+  onScrollBeginDrag: () => void;
 };
 
 /** Draws the dragged row above its siblings. */

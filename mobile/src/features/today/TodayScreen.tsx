@@ -58,7 +58,7 @@ export function TodayScreen(): ReactNode {
   const openTaskIds = useOpenTaskIds((tasks) => listTasksForDay(tasks, today, today));
   const doneTaskIds = useDoneTaskIds((records) => selectTasksDoneOn(records, today));
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);
-  const { requestScroll, listProps } = useScrollToAddedTask();
+  const { scrollToAddedTask, listProps } = useScrollToAddedTask(openTaskIds.length);
 
   const items: TaskListItem[] = [...openTaskIds];
   if (doneTaskIds.length > 0) {
@@ -87,7 +87,9 @@ export function TodayScreen(): ReactNode {
           />
         </>
       }
-      footer={<QuickAddBar dueDate={today} onAddedHere={requestScroll} />}
+      footer={
+        <QuickAddBar dueDate={today} onAddedHere={isDoneExpanded ? undefined : scrollToAddedTask} />
+      }
     >
       <TodayList
         {...listProps}
