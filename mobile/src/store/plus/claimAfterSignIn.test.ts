@@ -9,6 +9,7 @@ import { TEST_NOW } from '@dayfern/test/support/testRuntime';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { cancelSignIn, signIn } from '../account/accountActions';
 import { getServerStateCache } from '../account/serverClient';
+import { refreshBoundAccount } from '../account/sessionWorker';
 import { startReceiptChecks } from './purchases';
 
 const RECEIPT = { store: 'appStore', token: 'token' };
@@ -32,7 +33,7 @@ async function createSigningInDevice({ plusActive }) {
 /** Resolves with the receipt requests from the start of the checks until `action` has settled. */
 async function collectReceiptRequests({ runtime }, action) {
   const server = await runtime.services.loadServer();
-  const callFunction = vi.fn(server.backend.callFunction);
+  const callFunction = vi.fn(server.backend.callFunction).mockClear();
   server.backend = { callFunction };
   onTestFinished(startReceiptChecks(runtime, billing));
   await waitUntilIdle();
@@ -59,6 +60,14 @@ test('the guest that follows an expired sign-in claims Plus', async () => {
 test('Plus is not claimed while the sign-in is pending', async () => {
   const device = await createSigningInDevice({ plusActive: true });
   expect(await collectReceiptRequests(device)).toEqual([]);
+});
+
+test('a device that is revoked right after its sign-in leaves Plus with the account', async () => {
+  const device = await createSigningInDevice({ plusActive: true });
+  device.interceptNetwork = () => undefined;
+  await collectReceiptRequests(device, refreshBoundAccount);
+  device.revokeSession();
+  expect(await collectReceiptRequests(device, refreshBoundAccount)).toEqual([]);
 });
 
 test('a guest without Plus does not take it from the account by cancelling', async () => {

@@ -108,8 +108,8 @@ export function startReceiptChecks(runtime: Runtime, billing: Billing): Unsubscr
   checkReceipt();
   const stopCallbacks = [
     runtime.clock.state.subscribe(checkReceipt),
-    getAccountSession(runtime).state.subscribe((_current, previous) => {
-      if (previous.value.phase === 'signingOut') checkReceipt();
+    getAccountSession(runtime).state.subscribe(({ value }, previous) => {
+      if (previous.isLoaded && value.phase !== previous.value.phase) checkReceipt();
     }),
     billing.subscribeToReceiptChanges(
       () => void updateReceiptCheck(runtime, { checkedAt: null }).then(checkReceipt),
