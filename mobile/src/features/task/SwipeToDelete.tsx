@@ -29,6 +29,8 @@ export function SwipeToDelete({
   }
 
   const swipe = Gesture.Pan()
+    // A touch on the ring is always a tick.
+    .hitSlop({ left: -sizes.control })
     .activeOffsetX(-spacing.md)
     .failOffsetY([-spacing.md, spacing.md])
     .onStart(() => scheduleOnRN(setIsSwiping, true))
