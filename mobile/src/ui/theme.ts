@@ -26,7 +26,6 @@ export const sizes = {
   multilineField: 96,
   rowLabel: 96,
   weekColumn: 168,
-  taskOptions: 505,
   maxContentWidth: 680,
 };
 

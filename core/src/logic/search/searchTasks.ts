@@ -37,17 +37,23 @@ function parseQuery(query: string): string[] {
     .filter((term) => term !== '');
 }
 
+function includesAllTerms(text: string, terms: readonly string[]): boolean {
+  return terms.every((term) => text.includes(term));
+}
+
 /** The first `limit` of `tasks` that contain every word of `query`. A blank query matches none. */
 export function searchTasks(tasks: readonly Task[], query: string, limit: number): Task[] {
-  const terms = parseQuery(query);
-  if (terms.length === 0) return [];
+  const [firstTerm, ...otherTerms] = parseQuery(query);
+  if (firstTerm === undefined) return [];
 
   const texts = getSearchTexts(tasks);
   const matches: Task[] = [];
-  for (const [index, task] of tasks.entries()) {
-    if (matches.length >= limit) break;
+  // Most tasks fail on the first term, and this loop allocates nothing for them.
+  for (let index = 0; matches.length < limit; index += 1) {
+    const task = tasks[index];
+    if (!task) break;
     const text = (texts[index] ??= buildSearchText(task));
-    if (terms.every((term) => text.includes(term))) matches.push(task);
+    if (text.includes(firstTerm) && includesAllTerms(text, otherTerms)) matches.push(task);
   }
   return matches;
 }

@@ -6,9 +6,9 @@ import {
   type TaskDraft,
 } from '@dayfern/core/logic/tasks/taskDraft';
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useToday } from '../../store/hooks';
 import { useRuntime } from '../../store/runtime';
 import { editTasks, findTask } from '../../store/tasks/taskActions';
@@ -19,7 +19,7 @@ import { useGuardedClose } from '../../ui/sheet/confirmAction';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCloseSheet } from '../../ui/sheet/sheetStore';
 import { TextField } from '../../ui/TextField';
-import { sizes, spacing, typography } from '../../ui/theme';
+import { spacing, typography } from '../../ui/theme';
 import { showUndoToast } from '../../ui/toast/toastStore';
 import { useTextFieldProps } from '../../ui/useTextFieldProps';
 import { WrappingTextField } from '../../ui/WrappingTextField';
@@ -40,8 +40,6 @@ export function TaskForm({ task }: { task: Task }): ReactNode {
   const titleField = useTextFieldProps(control, 'title');
   const notesField = useTextFieldProps(control, 'notes');
   const cancelEditing = useGuardedClose(formState.isDirty);
-  // The sheet starts to slide in with its top part, while React renders the rest.
-  const showsOptions = useDeferredValue(true, false);
 
   function saveTask(draft: TaskDraft): void {
     editTasks(runtime, [task.id], (current, now) =>
@@ -84,23 +82,18 @@ export function TaskForm({ task }: { task: Task }): ReactNode {
           style={styles.notes}
         />
       </Card>
-      {showsOptions ? (
-        <TaskOptions
-          control={control}
-          isOpen={task.status === 'open'}
-          onSkip={handleSubmit(saveAndSkip)}
-          onDelete={deleteAndClose}
-        />
-      ) : (
-        <View style={styles.optionsPlaceholder} />
-      )}
+      <TaskOptions
+        control={control}
+        isOpen={task.status === 'open'}
+        onSkip={handleSubmit(saveAndSkip)}
+        onDelete={deleteAndClose}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   textCard: { paddingVertical: spacing.xxs },
-  optionsPlaceholder: { height: sizes.taskOptions },
   title: { fontWeight: typography.task.fontWeight, paddingBottom: spacing.sm },
   notes: { fontSize: typography.body.fontSize, paddingTop: 0, textAlignVertical: 'top' },
 });
